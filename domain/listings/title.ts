@@ -1,0 +1,2 @@
+export const listingTitle = ({ brand, model }: { brand: string; model: string }): string =>
+  `${brand} ${model}`;

@@ -1,0 +1,16 @@
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import { defaultSettings, type User } from '@/domain/account/types';
+import type { Language } from '@/domain/language/languages';
+import { privateAccountOf, settingsOf, users } from './collections';
+
+/** Writes the three documents of a new account. */
+export function writeProfile(
+  db: Firestore,
+  tx: Transaction,
+  user: User,
+  { email, language }: { email: string; language: Language },
+): void {
+  tx.set(users(db).doc(user.id), user);
+  tx.set(privateAccountOf(db, user.id), { email, termsAcceptedAt: user.createdAt });
+  tx.set(settingsOf(db, user.id), defaultSettings(language));
+}

@@ -1,0 +1,3 @@
+import type { Hebrew } from '../types';
+
+export const account: Hebrew<'account'> = {};
