@@ -1,0 +1,40 @@
+import { cleanLine } from '../language/cleanText';
+import { findAbuse } from '../safety/findAbuse';
+import { findContactDetails } from '../safety/findContactDetails';
+import { plainText } from '../safety/plainText';
+
+export const DISPLAY_NAME_LENGTH = { min: 2, max: 30 } as const;
+
+export type DisplayNameProblem = 'length' | 'contact' | 'controls' | 'abusive' | 'reserved';
+
+type CheckedName = { ok: true; value: string } | { ok: false; reason: DisplayNameProblem };
+
+/** Overrides, embeddings and isolates. The marks that Hebrew keyboards add unasked are just dropped. */
+const DIRECTION_CONTROLS = /[\u202a-\u202e\u2066-\u2069]/;
+
+const STAFF =
+  'admin|administrator|moderator|moderation|support|staff|team|system|official|security|customer|service|help|the|app|ה?(?:צוות|מנהלת?|תמיכה|תמיכת|מערכת|הנהלה|הנהלת|שירות|לקוחות|רשמי|אדמין|מודרטור|אתר|אבטחה)';
+
+/** Matched against a name's letters alone. מחוג also means a watch's hand, so "מחוג הזהב" is free. */
+const RESERVED = [
+  /mah[o0]g(?!any)/,
+  new RegExp(`^(?:${STAFF}|מחוג)+$`),
+  /(?:צוות|מנהלת?|תמיכת|הנהלת|מערכת|נציגת?|מ)מחוג(?!ים)/,
+  /^deleted$|deleted(?:user|account)|(?:user|account)deleted|(?:משתמשת?|חשבון)(?:ש?נמחק|מחוק)/,
+];
+
+function problemWith(name: string): DisplayNameProblem | null {
+  if (name.length > DISPLAY_NAME_LENGTH.max) return 'length';
+  const { plain } = plainText(name);
+  if (plain.trim().length < DISPLAY_NAME_LENGTH.min) return 'length';
+  if (findContactDetails(name).length > 0) return 'contact';
+  if (findAbuse(name).length > 0) return 'abusive';
+  const letters = plain.replace(/0(?![a-z])|[^\p{L}0]/gu, '');
+  return RESERVED.some((pattern) => pattern.test(letters)) ? 'reserved' : null;
+}
+
+export function checkDisplayName(text: string): CheckedName {
+  const value = cleanLine(text);
+  const reason = DIRECTION_CONTROLS.test(text) ? 'controls' : problemWith(value);
+  return reason ? { ok: false, reason } : { ok: true, value };
+}

@@ -1,0 +1,62 @@
+import { isPossiblePhoneNumber } from 'libphonenumber-js/min';
+import { type DigitGroup, digitRuns } from './digitRuns';
+import { innocentNumbers } from './innocentNumbers';
+import { type Span, spansOf } from './plainText';
+
+/** Mobile, VoIP and landline, then 1-700 and its kin. Ranges not yet allocated count too. */
+const ISRAELI =
+  /^(?:(?:0|(?:00)?9720?)(?:5\d{8}|7[1-9]\d{7}|[23489][2-9]\d{6})|1(?:[789]0\d|599)\d{6})$/;
+const DIGITS = { fewest: 9, most: 17 };
+
+/** Grouped the way Israelis write a phone, which no date or reference excuses. */
+const USUAL_GROUPING = /^0\d\d?[-.) ]{0,3}\d{3}[-. ]?(?:\d{4}|\d\d[- ]\d\d)$/;
+/** A mobile without its zero, and an American number without its +1. */
+const PREFIX_LEFT_OUT = /^(?:5[0-58][- ]?\d{3}[- ]?\d{4}|[2-9]\d\d(?:\) ?|-)[2-9]\d\d-\d{4})$/;
+const SERIAL_LABEL = /(?:serial|s\/?n|ref|case|movement|סידורי|סריאלי|דגם)\D{0,12}$/;
+const INSIDE_A_CODE = /\d[a-z]{0,4}[-./]?$/;
+
+/** *2345, typed from either side. A year, or stars in pairs for emphasis, is not one. */
+const STAR_NUMBER =
+  /(?:(?<![\w*])\*|כוכבית ?-? ?)(?!19|20[0-3])\d{4}(?![\w/]|[^*\n]{0,40}\*)|(?<![\w.,/-])(?!19|20[0-3])\d{4}\*(?![\w*])(?<!\*[^*\n]{0,44}\*)/g;
+
+function dials(digits: string, written: string, before: string): boolean {
+  if (INSIDE_A_CODE.test(before)) return false;
+  if (ISRAELI.test(digits)) return true;
+  if (/(?:\+|plus|פלוס)[ (]{0,2}$/.test(before)) {
+    return digits.length > DIGITS.fewest && isPossiblePhoneNumber(`+${digits}`);
+  }
+  if (/^00[1-9]\d{9}/.test(digits)) return isPossiblePhoneNumber(`+${digits.slice(2)}`);
+  // Five digits and four are a reference and a year.
+  return PREFIX_LEFT_OUT.test(written) && !/^\d{5}\D/.test(written) && !SERIAL_LABEL.test(before);
+}
+
+export function findPhones(plain: string, plainBrand: string): Span[] {
+  const innocent = new Uint8Array(plain.length);
+  for (const { start, end } of innocentNumbers(plain, plainBrand)) innocent.fill(1, start, end);
+
+  /** Every number that starts with the first of these groups and ends with a whole group. */
+  function phonesFrom(start: number, groups: DigitGroup[]): Span[] {
+    const before = plain.slice(Math.max(0, start - 24), start);
+    const phones: Span[] = [];
+    let digits = '';
+    let excused = false;
+    for (const group of groups) {
+      digits += group.digits;
+      excused ||= innocent[group.start] === 1;
+      if (digits.length > DIGITS.most) break;
+      if (digits.length < DIGITS.fewest) continue;
+      const written = plain.slice(start, group.end);
+      const certain = USUAL_GROUPING.test(written) && ISRAELI.test(digits);
+      if (certain || (!excused && dials(digits, written, before))) {
+        phones.push({ start, end: group.end });
+      }
+    }
+    return phones;
+  }
+
+  return digitRuns(plain)
+    .flatMap((run) =>
+      run.flatMap(({ start }, at) => phonesFrom(start, run.slice(at, at + DIGITS.most))),
+    )
+    .concat(spansOf(plain, STAR_NUMBER));
+}
