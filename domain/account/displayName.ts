@@ -15,10 +15,11 @@ const DIRECTION_CONTROLS = /[\u202a-\u202e\u2066-\u2069]/;
 const STAFF =
   'admin|administrator|moderator|moderation|support|staff|team|system|official|security|customer|service|help|the|app|ה?(?:צוות|מנהלת?|תמיכה|תמיכת|מערכת|הנהלה|הנהלת|שירות|לקוחות|רשמי|אדמין|מודרטור|אתר|אבטחה)';
 
+const OUR_NAME = /(?<![a-z])mah[o0]g(?!any)/;
+
 /** Matched against a name's letters alone. מחוג also means a watch's hand, so "מחוג הזהב" is free. */
 const RESERVED = [
-  /mah[o0]g(?!any)/,
-  new RegExp(`^(?:${STAFF}|מחוג)+$`),
+  new RegExp(`^(?:${STAFF}|maho?g|מחוג)+$`),
   /(?:צוות|מנהלת?|תמיכת|הנהלת|מערכת|נציגת?|מ)מחוג(?!ים)/,
   /^deleted$|deleted(?:user|account)|(?:user|account)deleted|(?:משתמשת?|חשבון)(?:ש?נמחק|מחוק)/,
 ];
@@ -29,8 +30,10 @@ function problemWith(name: string): DisplayNameProblem | null {
   if (plain.trim().length < DISPLAY_NAME_LENGTH.min) return 'length';
   if (findContactDetails(name).length > 0) return 'contact';
   if (findAbuse(name).length > 0) return 'abusive';
-  const letters = plain.replace(/0(?![a-z])|[^\p{L}0]/gu, '');
-  return RESERVED.some((pattern) => pattern.test(letters)) ? 'reserved' : null;
+  const letters = plain.replace(/\P{L}/gu, '');
+  return OUR_NAME.test(plain) || RESERVED.some((pattern) => pattern.test(letters))
+    ? 'reserved'
+    : null;
 }
 
 export function checkDisplayName(text: string): CheckedName {

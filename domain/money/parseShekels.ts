@@ -14,6 +14,8 @@ const OTHER_CURRENCY =
   /\p{Sc}|(?:^|[^a-z])(?:usd|eur|gbp|chf|s?fr|aed|jpy|cad|aud|hkd|cny|rub|btc|eth|usdt|yen)(?![a-z])|dollar|buck|euro|pound|franc|dirham|ro?uble|bitcoin|דולר|יורו|אירו|פאונד|ליש"?ט|לירות|פרנק|דירהם|רובל|ביטקוין/u;
 const RANGE = /\d[^\d]{0,12}(?:[-~/]|\.\.|to|or|עד|או) ?\d/;
 const NEGATIVE = /^(?:-|minus|מינוס) ?\d|\d ?-$|^\(\d[\d,. ]*\)$/;
+/** Simplified, 10² would read as 102 and 45₪500 as 45 500. */
+const NOT_PLAIN_DIGITS = /\p{No}|\d ?₪ ?\d/u;
 /** "45,000.-" says that there are no agorot. */
 const CLOSING_MARK = /(?:[.,] ?-{1,2}|\.)$/;
 
@@ -55,6 +57,7 @@ export function parseShekels(text: string): ParsedShekels {
   if (OTHER_CURRENCY.test(amount)) return refuse('currency');
   if (NEGATIVE.test(amount)) return refuse('negative');
   if (RANGE.test(amount)) return refuse('range');
+  if (NOT_PLAIN_DIGITS.test(text)) return refuse('notANumber');
 
   const bare = amount.replace(CLOSING_MARK, '');
   const number = /^[\d.,' ]*\d/.exec(bare)?.[0] ?? '';

@@ -1,5 +1,5 @@
 import { englishDataset, englishRecommendedTransformers, RegExpMatcher } from 'obscenity';
-import { type Span, spansOf } from './plainText';
+import { type Span, spansOf, textBefore } from './plainText';
 
 const matcher = new RegExpMatcher({ ...englishDataset.build(), ...englishRecommendedTransformers });
 
@@ -8,7 +8,7 @@ const WORD = /(?<![a-z\d])[a-z](?:[-_. ][a-z](?![a-z\d])){3,20}|[a-z\d@$*]{1,40}
 /** The matcher reads digits as letters, so it would find words in references such as A55. */
 const REFERENCE = /\d.*\d|^\d|\d$/;
 const HARMLESS =
-  /^(?:cock(?:tail|pit|erel)|(?:pea|han|hitch|wood)cock|anal[a-z]|ass(?!e?s?$|hole|hat|wipe)|cum(?!s|ming)|dick(?:ens|inson|son)|fuku|sex(?:y|t[ae])|unisex|retard(?!ed|s)|shitrit|shitake|negroni|rapee)/;
+  /^(?:cock(?:tail|pit|erel)|(?:pea|han|hitch|wood)cock|anal[a-z]|ass(?!e?s?$|hole|hat|wipe)|cum(?!s|ming)|dick(?:ens|inson|son)|fuku|sex(?:y|t[ae])|unisex|retard(?!ed|s)|shitrit|shii?take|negroni|rapee)/;
 /** In a movement, a cock is a bridge held by one screw. */
 const MOVEMENT_PART = /(?:balance|pallet|wheel|escape|escapement|engraved|tourbillon)[- ]?cocks?$/;
 
@@ -16,5 +16,5 @@ export const englishAbuse = (plain: string): Span[] =>
   spansOf(plain, WORD).filter(({ start, end }) => {
     const word = plain.slice(start, end).replace(/[-_. ]/g, '');
     if (word.length < 3 || REFERENCE.test(word) || HARMLESS.test(word)) return false;
-    return matcher.hasMatch(word) && !MOVEMENT_PART.test(plain.slice(Math.max(0, start - 12), end));
+    return matcher.hasMatch(word) && !MOVEMENT_PART.test(textBefore(plain, end));
   });

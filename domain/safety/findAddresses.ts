@@ -1,5 +1,5 @@
 import { test as isLinkable } from 'linkifyjs';
-import { type PlainText, type Span, spansOf } from './plainText';
+import { type PlainText, type Span, spansOf, textBefore } from './plainText';
 
 const bracketed = (words: string) => ` {0,2}[([{<] ?(?:${words}) ?[)\\]}>] {0,2}`;
 
@@ -47,8 +47,7 @@ export function findAddresses({ plain, asTyped }: PlainText): { emails: Span[]; 
     const end = start + match.length;
     const host = match.slice(0, match.length - path.length);
     const labels = host.split(ANY_DOT);
-    const [mailbox = '', at] =
-      MAILBOX_BEFORE.exec(plain.slice(Math.max(0, start - 64), start)) ?? [];
+    const [mailbox = '', at] = MAILBOX_BEFORE.exec(textBefore(plain, start)) ?? [];
     const plainEmail = at === '@' && /^\d*[a-z].*\.[a-z]{2}/.test(labels.join('.'));
     if (!plainEmail && !isAddress(labels, asTyped({ start, end }), path !== '')) continue;
     // "More at example.com" is a link, and "seller at example dot com" an email.

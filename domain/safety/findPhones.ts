@@ -1,15 +1,17 @@
 import { isPossiblePhoneNumber } from 'libphonenumber-js/min';
 import { type DigitGroup, digitRuns } from './digitRuns';
 import { innocentNumbers } from './innocentNumbers';
-import { type Span, spansOf } from './plainText';
+import { type Span, spansOf, textBefore } from './plainText';
 
-/** Mobile, VoIP and landline, then 1-700 and its kin. Ranges not yet allocated count too. */
-const ISRAELI =
-  /^(?:(?:0|(?:00)?9720?)(?:5\d{8}|7[1-9]\d{7}|[23489][2-9]\d{6})|1(?:[789]0\d|599)\d{6})$/;
+/** Mobile, VoIP and landline. Ranges not yet allocated count too. */
+const ISRAELI = /^(?:0|(?:00)?9720?)(?:5\d{8}|7[1-9]\d{7}|[23489][2-9]\d{6})$/;
+const BUSINESS_LINE =
+  /^1[-. ]{0,3}(?:[789]00|80[19]|599)[-. ]{0,3}(?:\d{3}[-. ]{0,3}\d{3}|\d\d(?:[-. ]\d\d){2})$/;
 const DIGITS = { fewest: 9, most: 17 };
 
 /** Grouped the way Israelis write a phone, which no date or reference excuses. */
-const USUAL_GROUPING = /^0\d\d?[-.) ]{0,3}\d{3}[-. ]?(?:\d{4}|\d\d[- ]\d\d)$/;
+const USUAL_GROUPING =
+  /^(?:\d+|(?:0|972[-. (0)]{0,5})\d\d?(?:[-.) ]{1,3}\d{3}[-. ]{0,3}(?:\d{4}|\d\d[- ]\d\d)|\D{1,3}\d{7}))$/;
 /** A mobile without its zero, and an American number without its +1. */
 const PREFIX_LEFT_OUT = /^(?:5[0-58][- ]?\d{3}[- ]?\d{4}|[2-9]\d\d(?:\) ?|-)[2-9]\d\d-\d{4})$/;
 const SERIAL_LABEL = /(?:serial|s\/?n|ref|case|movement|סידורי|סריאלי|דגם)\D{0,12}$/;
@@ -19,12 +21,23 @@ const INSIDE_A_CODE = /\d[a-z]{0,4}[-./]?$/;
 const STAR_NUMBER =
   /(?:(?<![\w*])\*|כוכבית ?-? ?)(?!19|20[0-3])\d{4}(?![\w/]|[^*\n]{0,40}\*)|(?<![\w.,/-])(?!19|20[0-3])\d{4}\*(?![\w*])(?<!\*[^*\n]{0,44}\*)/g;
 
-function dials(digits: string, written: string, before: string): boolean {
+interface Candidate {
+  digits: string;
+  written: string;
+  /** The few characters in front of it. */
+  before: string;
+}
+
+function isSurelyPhone({ digits, written, before }: Candidate): boolean {
+  if (BUSINESS_LINE.test(written)) return true;
+  if (USUAL_GROUPING.test(written) && ISRAELI.test(digits)) return true;
+  const international = /(?:\+|plus|פלוס)[ (]{0,2}$/.test(before) && !/[,:/]/.test(written);
+  return international && digits.length > DIGITS.fewest && isPossiblePhoneNumber(`+${digits}`);
+}
+
+function couldBeDialled({ digits, written, before }: Candidate): boolean {
   if (INSIDE_A_CODE.test(before)) return false;
   if (ISRAELI.test(digits)) return true;
-  if (/(?:\+|plus|פלוס)[ (]{0,2}$/.test(before)) {
-    return digits.length > DIGITS.fewest && isPossiblePhoneNumber(`+${digits}`);
-  }
   if (/^00[1-9]\d{9}/.test(digits)) return isPossiblePhoneNumber(`+${digits.slice(2)}`);
   // Five digits and four are a reference and a year.
   return PREFIX_LEFT_OUT.test(written) && !/^\d{5}\D/.test(written) && !SERIAL_LABEL.test(before);
@@ -36,7 +49,7 @@ export function findPhones(plain: string, plainBrand: string): Span[] {
 
   /** Every number that starts with the first of these groups and ends with a whole group. */
   function phonesFrom(start: number, groups: DigitGroup[]): Span[] {
-    const before = plain.slice(Math.max(0, start - 24), start);
+    const before = textBefore(plain, start);
     const phones: Span[] = [];
     let digits = '';
     let excused = false;
@@ -45,9 +58,8 @@ export function findPhones(plain: string, plainBrand: string): Span[] {
       excused ||= innocent[group.start] === 1;
       if (digits.length > DIGITS.most) break;
       if (digits.length < DIGITS.fewest) continue;
-      const written = plain.slice(start, group.end);
-      const certain = USUAL_GROUPING.test(written) && ISRAELI.test(digits);
-      if (certain || (!excused && dials(digits, written, before))) {
+      const candidate = { digits, written: plain.slice(start, group.end), before };
+      if (isSurelyPhone(candidate) || (!excused && couldBeDialled(candidate))) {
         phones.push({ start, end: group.end });
       }
     }

@@ -58,6 +58,10 @@ export const spansOf = (text: string, pattern: RegExp): Span[] =>
     end: match.index + match[0].length,
   }));
 
+/** Enough to see a word's context, and short enough that looking back stays linear. */
+export const textBefore = (text: string, index: number): string =>
+  text.slice(Math.max(0, index - 64), index);
+
 /** In reading order. Of two spans that overlap, the one that starts first stays. */
 export function withoutOverlaps<T extends Span>(spans: T[]): T[] {
   let reached = 0;
