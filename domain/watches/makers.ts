@@ -3,7 +3,7 @@
  * A row is `English name|Hebrew name|other spellings and abbreviations`.
  */
 export const MAKERS = `Rolex|רולקס|רולכס,rlx
-Submariner|סאבמרינר|sub,subby,סאב,סבמרינר,סובמרינר
+Submariner|סאבמרינר|sub,subby,סאב,סבמרינר,סובמרינר,צוללן
 Datejust|דייטג׳אסט|dj,דייטג׳סט
 GMT-Master II|ג׳י אם טי מאסטר 2|gmt 2,gmt מאסטר 2
 Daytona|דייטונה|cosmograph daytona,cosmograph,קוסמוגרף דייטונה
@@ -130,7 +130,7 @@ Ingenieur|אינג׳ניור
 Aquatimer|אקווהטיימר
 Da Vinci|דה וינצ׳י
 
-Panerai|פנריי|officine panerai,פנראי,פאנריי
+Panerai|פנריי|officine panerai,pam,פנראי,פאנריי
 Luminor|לומינור
 Luminor Marina|לומינור מרינה
 Luminor Due|לומינור דואה

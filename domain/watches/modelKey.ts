@@ -1,6 +1,6 @@
 import type { Brand, Named } from './brands';
 import { VARIANT_WORDS } from './descriptors';
-import { canonicalBrand, findBrand, findLine } from './names';
+import { findBrand, findLine } from './names';
 import { NICKNAMES } from './nicknames';
 import { nameWords } from './words';
 
@@ -19,7 +19,7 @@ const describesVariant = (word: string, at: number, all: string[]): boolean =>
 
 function leadingLine(brand: Brand, parts: string[]): Named | undefined {
   for (let end = parts.length; end > 0; end--) {
-    const line = findLine(brand, parts.slice(0, end).join(' '));
+    const line = findLine(brand, parts.slice(0, end).join(''));
     if (line) return line;
     if (!describesVariant(parts[end - 1] ?? '', end - 1, parts)) break;
   }
@@ -49,9 +49,14 @@ function slug(text: string, separator: string): string {
 export const modelLine = (brand: string, model: string): string =>
   knownLine(brand, model)?.name ?? model.trim();
 
+/** How each of the brand's model keys starts. */
+export function brandKey(brand: string): string {
+  const known = findBrand(brand);
+  return known ? slug(known.name, '-') : slug(brand, '');
+}
+
 /** One key for every spelling, size and colour of a line, safe as a document id and in a URL. */
 export function modelKey(brand: string, model: string): string {
   const line = knownLine(brand, model);
-  const brandSlug = slug(canonicalBrand(brand), findBrand(brand) ? '-' : '');
-  return `${brandSlug}--${line ? slug(line.name, '-') : slug(model, '')}`;
+  return `${brandKey(brand)}--${line ? slug(line.name, '-') : slug(model, '')}`;
 }

@@ -1,11 +1,11 @@
-/** One paragraph per maker. A row is `spellings|how its references start`. */
+/** One paragraph per maker. A row is `spellings|how its references start`, and `$` ends one. */
 const ROWS = `Rolex
-Pepsi,פפסי|126710BLRO,126719BLRO,116719BLRO,16710BLRO,16700BLRO,16750BLRO,1675BLRO
+Pepsi,פפסי|126710BLRO,126719BLRO,116719BLRO,16710BLRO,16700BLRO,16750BLRO,1675BLRO,16710$,16700$,16750$,1675$
 Batman,באטמן|116710BLNR,126710BLNR
 Batgirl,באטגירל|126710BLNR
 Sprite,ספרייט,Lefty,Destro|126720VTNR,126729VTNR
 Root Beer,רוט ביר|126711CHNR,126715CHNR,16753,16713
-Coke,קוק,קולה,קוקה קולה|16710,16760
+Coke,קוק,קולה,קוקה קולה|16710$,16760
 Bruce Wayne,ברוס ויין|126710GRNR
 Guinness,גינס|126713GRNR,126718GRNR
 Fat Lady,פאט ליידי|16760
@@ -24,7 +24,7 @@ Rainbow,ריינבו|116595,116598RBOW,116599RBOW
 Le Mans,לה מאן|126529,126528,126525
 James Cameron,ג׳יימס קמרון|116660,126660,136660
 Polar,פולאר|16570,216570,226570
-Freccione,Steve McQueen,סטיב מקווין|1655
+Freccione,Steve McQueen,סטיב מקווין|1655$
 Wimbledon,וימבלדון|
 Tiffany,טיפאני|
 

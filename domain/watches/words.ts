@@ -26,6 +26,10 @@ export const words = (text: string): string[] =>
     .replace(FOLDABLE, (letter) => FOLDED[letter] ?? letter)
     .match(WORD) ?? [];
 
+/** These two judge one of `words` by its first character. */
+export const isHebrew = (word: string): boolean => word >= 'א' && word < '\u05eb';
+export const isNumber = (word: string): boolean => word >= '0' && word < ':';
+
 export const arabicNumeral = (word: string): string => ROMAN.get(word) ?? word;
 
 export const nameWords = (text: string): string[] => words(text).map(arabicNumeral);

@@ -1,0 +1,35 @@
+import { NO_FILTERS, type SearchCriteria, type SearchFilters } from './criteria';
+
+/** Filters as a buyer sees them: a range's two bounds are one filter. */
+export const FILTER_GROUPS = [
+  'brands',
+  'cities',
+  'conditions',
+  'price',
+  'year',
+  'box',
+  'papers',
+] as const;
+export type FilterGroup = (typeof FILTER_GROUPS)[number];
+
+export type CriteriaPart = FilterGroup | 'query';
+
+const RANGES = { price: ['minPrice', 'maxPrice'], year: ['minYear', 'maxYear'] } as const;
+type Range = keyof typeof RANGES;
+
+export function withoutPart(
+  { query, filters }: SearchCriteria,
+  part: CriteriaPart,
+): SearchCriteria {
+  if (part === 'query') return { query: '', filters };
+  const fields = part === 'price' || part === 'year' ? RANGES[part] : [part];
+  const cleared = Object.fromEntries(fields.map((field) => [field, NO_FILTERS[field]]));
+  return { query, filters: { ...filters, ...cleared } };
+}
+
+/** The ranges whose minimum is above their maximum. */
+export const invertedRanges = (filters: SearchFilters): Range[] =>
+  (['price', 'year'] as const).filter((range) => {
+    const [min, max] = RANGES[range];
+    return (filters[min] ?? -Infinity) > (filters[max] ?? Infinity);
+  });
