@@ -45,7 +45,7 @@ export function digitRuns(plain: string): DigitGroup[][] {
     const end = start + word.length;
     const digits = digitsOf(word)?.repeat(REPEATS.get(previous.word) ?? 1);
     const continues = digits || REPEATS.has(word) || SPOKEN_SEPARATOR.test(word);
-    if (!continues || start - previous.end > LONGEST_GAP) run = [];
+    if (!continues || plain.slice(previous.end, start).trim().length > LONGEST_GAP) run = [];
     if (digits) {
       const last = run.at(-1);
       if (!last) runs.push(run);

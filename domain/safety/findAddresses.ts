@@ -3,15 +3,21 @@ import { type PlainText, type Span, spansOf, textBefore } from './plainText';
 
 const bracketed = (words: string) => ` {0,2}[([{<] ?(?:${words}) ?[)\\]}>] {0,2}`;
 
-const DISGUISED_DOT = `${bracketed('dot|נקודה|דוט|\\.')}| {1,2}(?:dot|נקודה|דוט|\\.) {1,2}|(?: \\.|\\. |,)(?=com\\b|co[. ]{1,2}il\\b)|(?<=\\bco)\\.? (?=il\\b)| (?=co[. ]il\\b)`;
+const DISGUISED_DOT = [
+  bracketed('dot|נקודה|דוט|\\.'),
+  ' {1,2}(?:dot|נקודה|דוט|\\.) {1,2}|[-_]dot[-_]',
+  // Looser gaps count only around the two endings that are never words.
+  '(?: \\.|\\. |[, ])(?=com\\b|co[. ]{1,2}il\\b)',
+  '(?<=\\bco)\\.? (?=il\\b)',
+].join('|');
 const AT = `${bracketed('at|שטרודל|כרוכית|@')}| {0,2}(?:@|שטרודל|כרוכית|sh?trudel) {0,2}`;
 const LABEL = '(?:[a-z0-9][a-z0-9-]{0,62}|קום(?![א-ת]))';
 const MAILBOX = '(?<![\\w.+-])[\\w.+-]{1,64}';
-const PROVIDER = "(?:gmail|hotmail|outlook|yahoo|icloud|walla|protonmail|ג'?י ?מייל|הוטמייל|וואלה)";
+const PROVIDER = "(?:gmail|hotmail|outlook|yahoo|icloud|protonmail|ג'?י ?מייל|הוטמייל|וואלה)";
 
 // Every repeat is bounded, which keeps the search linear.
 const HOST = new RegExp(
-  `(?<![a-z0-9])${LABEL}(?:(?:${DISGUISED_DOT}|\\.)${LABEL}){1,8}(/\\S{2,300})?`,
+  `(?<![a-z0-9])${LABEL}(?:(?:${DISGUISED_DOT}|\\.)${LABEL}){1,8}(/\\S{1,300})?`,
   'g',
 );
 const ANY_DOT = new RegExp(`${DISGUISED_DOT}|\\.`);
@@ -26,6 +32,10 @@ const WORD_ENDING = /^(?:net|info|shop|store|online|site|website|app|dev|club|li
 const UNLIKELY_ENDING =
   /^(?:ad|am|as|at|be|by|ca|cm|do|gr|id|im|in|is|it|kg|mm|my|no|ps|pt|so|ss|st|to|us|watch|watches|top|live|click)$/;
 
+/** Words that end a sentence in a listing: "great condition.info on request". */
+const LISTING_WORD =
+  /^(?:condition|set|box|papers|card|watch|strap|bracelet|dial|scratches|warranty|serviced?|new|unworn|mint|perfect|excellent|included|only|price)$/;
+
 function isAddress(labels: string[], typed: string, hasPath: boolean): boolean {
   // References have parts that start with a digit: 103.B.SA.AUTO.
   const named = labels.every((label) => /^[a-z]|[a-z]{3}/.test(label));
@@ -34,8 +44,11 @@ function isAddress(labels: string[], typed: string, hasPath: boolean): boolean {
     if (!named || !isLinkable(`name.${ending}`)) return false;
     if (UNLIKELY_ENDING.test(ending)) return hasPath;
     if (ending.length > 2 && !WORD_ENDING.test(ending)) return false;
-    const startsSentence = typed.includes(ending.charAt(0).toUpperCase() + ending.slice(1), 1);
-    return hasPath || (!startsSentence && (labels[at]?.length ?? 0) > 2);
+    const name = labels[at] ?? '';
+    // A capital marks a new sentence, or a reference such as V45.SC.DT.
+    const caseFits =
+      typed.includes(ending, name.length) || (ending.length > 2 && typed === typed.toUpperCase());
+    return hasPath || (caseFits && name.length > 2 && !LISTING_WORD.test(name));
   });
 }
 

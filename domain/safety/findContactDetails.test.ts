@@ -12,6 +12,10 @@ test.each(cases)('$text holds contact details: $contact', ({ text, contact, ...w
 
 test.each([
   '050/555/0142',
+  '5550142-050',
+  '1-202-555-0142',
+  '202.555.0142',
+  '050          555 0142',
   '050/555-4142',
   '050_555_0142',
   '050 - 555 - 0142',
@@ -71,6 +75,7 @@ test.each([
   'SELLER AT EXAMPLE DOT NET',
   'seller＠example．com',
   'seller@gmail',
+  'seller@example com',
   'seller at gmail',
   'seller שטרודל ג׳ימייל',
   'seller@example,com',
@@ -82,6 +87,9 @@ test.each([
 
 test.each([
   'EXAMPLE.COM',
+  'www example com',
+  'example_dot_com',
+  't.me/a',
   'Example.Com',
   'example.net',
   'example.shop',
@@ -132,6 +140,10 @@ test.each([
   'Full set.Box/papers',
   'Unworn.Store warranty.Info inside',
   'Omega.Co-Axial',
+  'condition.info on request',
+  'V45.SC.DT.AC',
+  'Bought at Walla Shops',
+  'ח.פ. 515550142',
   'Tiffany & Co. dial',
   'A.Lange, F.P.Journe, H.Moser',
   'Lume dot at 12, red dot in the centre',

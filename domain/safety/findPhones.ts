@@ -13,8 +13,12 @@ const DIGITS = { fewest: 9, most: 17 };
 const USUAL_GROUPING =
   /^(?:\d+|(?:0|972[-. (0)]{0,5})\d\d?(?:[-.) ]{1,3}\d{3}[-. ]{0,3}(?:\d{4}|\d\d[- ]\d\d)|\D{1,3}\d{7}))$/;
 /** A mobile without its zero, and an American number without its +1. */
-const PREFIX_LEFT_OUT = /^(?:5[0-58][- ]?\d{3}[- ]?\d{4}|[2-9]\d\d(?:\) ?|-)[2-9]\d\d-\d{4})$/;
-const SERIAL_LABEL = /(?:serial|s\/?n|ref|case|movement|סידורי|סריאלי|דגם)\D{0,12}$/;
+const PREFIX_LEFT_OUT =
+  /^(?:5[0-58][- ]?\d{3}[- ]?\d{4}|(?:1-)?[2-9]\d\d(?:\) ?|[-.])[2-9]\d\d[-.]\d{4})$/;
+/** Hebrew writers often put the prefix on the right. */
+const PREFIX_LAST = /^\d{7} ?- ?05\d$/;
+/** Serial and company numbers can have nine digits and start with a 5. */
+const SERIAL_LABEL = /(?:serial|s\/?n|ref|case|movement|סידורי|סריאלי|דגם|ח[."]?פ|עוסק)\D{0,12}$/;
 const INSIDE_A_CODE = /\d[a-z]{0,4}[-./]?$/;
 
 /** *2345, typed from either side. A year, or stars in pairs for emphasis, is not one. */
@@ -37,7 +41,7 @@ function isSurelyPhone({ digits, written, before }: Candidate): boolean {
 
 function couldBeDialled({ digits, written, before }: Candidate): boolean {
   if (INSIDE_A_CODE.test(before)) return false;
-  if (ISRAELI.test(digits)) return true;
+  if (ISRAELI.test(digits) || PREFIX_LAST.test(written)) return true;
   if (/^00[1-9]\d{9}/.test(digits)) return isPossiblePhoneNumber(`+${digits.slice(2)}`);
   // Five digits and four are a reference and a year.
   return PREFIX_LEFT_OUT.test(written) && !/^\d{5}\D/.test(written) && !SERIAL_LABEL.test(before);
