@@ -1,3 +1,4 @@
+import { referenceForms } from '../watches/referenceForms';
 import { sumOf } from './weighted';
 
 const MAX_LENGTH = 24;
@@ -11,22 +12,18 @@ const UNKNOWN_GAP = 0.8;
 /** A watch without a reference is priced a little more like others without one. */
 const UNKNOWN_TO_KNOWN_GAP = 0.88;
 
-/** "PAM 00979" and "pam979" are both "PAM979". Empty when there is no reference. */
-export const referenceCode = (reference: string | null | undefined): string =>
-  (reference ?? '')
-    .toUpperCase()
-    .replace(/[^A-Z0-9]/g, '')
-    .replace(/^REF(?:ERENCE)?/, '')
-    .replace(/^([A-Z]*)0+/, '$1')
-    .slice(0, MAX_LENGTH);
+/** A reference's barest form: "PAM 00979" is "979". Empty for none, and for words such as "N/A". */
+export function referenceCode(brand: string, reference: string): string {
+  const numbered = referenceForms(brand, reference).filter((form) => /\d/.test(form));
+  return numbered.pop()?.slice(0, MAX_LENGTH) ?? '';
+}
 
 /** The marks let a pair of characters say that it opens or closes the code. */
 const marked = (code: string): string => `^${code}$`;
 
-/** How much of the start of `a` is anywhere in `b`, since sellers drop a maker's "Q" or "PAM". */
-function openingFound(a: string, b: string): number {
+function sharedOpening(a: string, b: string): number {
   let length = 0;
-  while (length < a.length && b.includes(a.slice(0, length + 1))) length++;
+  while (length < a.length && a[length] === b[length]) length++;
   return length;
 }
 
@@ -51,7 +48,7 @@ export function compareReferences(code: string, codes: string[]): (other: string
     if (other === code) return 0;
     const text = marked(other);
     const shared = sumOf(pairs, ({ pair, rarity }) => (text.includes(pair) ? rarity : 0));
-    const opening = Math.max(openingFound(code, other), openingFound(other, code));
+    const opening = sharedOpening(code, other);
     return 1 - OPENING_SHARE * (opening / code.length) - PAIRS_SHARE * (shared / allPairs);
   }
 

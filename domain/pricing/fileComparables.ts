@@ -4,58 +4,60 @@ import { nameKey } from '../watches/words';
 import { referenceCode } from './compareReferences';
 import type { Comparable, Watch } from './estimate';
 
-interface Naming {
-  brand: string;
-  key: string;
-  /** Tells apart the variants that share a key, such as two case sizes. */
-  name: string;
-}
-
-export interface Filed<W extends Watch> extends Naming {
+export interface Filed<W extends Watch> {
   watch: W;
+  key: string;
+  /** Tells apart the variants that share a model key, such as two case sizes. */
+  name: string;
   code: string;
 }
 
+/** Unrelated models could share a shorter code, such as a case size. */
+const MIN_TELLING_CODE = 3;
+
 function entryOf<V>(map: Map<string, V>, key: string, create: () => V): V {
-  const value = map.get(key) ?? create();
-  map.set(key, value);
+  let value = map.get(key);
+  if (value === undefined) map.set(key, (value = create()));
   return value;
 }
 
-/** Rules out "N/A", "vintage" and "40", which unrelated models could share. */
-const namesOneWatch = (code: string): boolean => code.length >= 5 && /\d/.test(code);
-
 /**
- * Files the comparables once, and gives a watch's candidates: the others of its model, and
- * those with its brand and exact reference that a seller listed under another model.
+ * Gives a watch's candidates: the others of its model, and those with its brand and exact
+ * reference that a seller listed under another model. A brand is filed when first asked for.
  */
 export function fileComparables<C extends Comparable>(
   comparables: readonly C[],
 ): (watch: Watch) => { subject: Filed<Watch>; candidates: Filed<C>[] } {
-  const namings = new Map<string, Naming>();
+  const brands = new Map<string, { name: string; key: string }>();
+  const brandOf = ({ brand }: Watch) =>
+    entryOf(brands, brand, () => {
+      const name = canonicalBrand(brand);
+      return { name, key: nameKey(name) };
+    });
+
+  const models = new Map<string, { name: string; key: string }>();
   function file<W extends Watch>(watch: W): Filed<W> {
-    const { brand, key, name } = entryOf(namings, `${watch.brand}\n${watch.model}`, () => ({
-      brand: canonicalBrand(watch.brand),
-      key: modelKey(watch.brand, watch.model),
+    const { name, key } = entryOf(models, `${watch.brand}\n${watch.model}`, () => ({
       name: nameKey(watch.model),
+      key: modelKey(watch.brand, watch.model),
     }));
-    return { watch, brand, key, name, code: referenceCode(watch.reference) };
+    return { watch, key, name, code: referenceCode(brandOf(watch).name, watch.reference ?? '') };
   }
 
-  const byModel = new Map<string, Filed<C>[]>();
-  const byCode = new Map<string, Filed<C>[]>();
-  for (const filed of comparables.map(file)) {
-    entryOf(byModel, filed.key, () => []).push(filed);
-    if (namesOneWatch(filed.code)) entryOf(byCode, filed.code, () => []).push(filed);
+  const byBrand = new Map<string, C[]>();
+  for (const comparable of comparables) {
+    entryOf(byBrand, brandOf(comparable).key, () => []).push(comparable);
   }
 
+  const filed = new Map<string, Filed<C>[]>();
   return (watch) => {
     const subject = file(watch);
-    const elsewhere = (byCode.get(subject.code) ?? []).filter(
-      ({ brand, key }) => brand === subject.brand && key !== subject.key,
-    );
-    const candidates = (byModel.get(subject.key) ?? [])
-      .concat(elsewhere)
+    const brand = brandOf(watch).key;
+    const candidates = entryOf(filed, brand, () => byBrand.get(brand)?.map(file) ?? [])
+      .filter(
+        ({ key, code }) =>
+          key === subject.key || (code === subject.code && code.length >= MIN_TELLING_CODE),
+      )
       .filter((other) => !watch.id || other.watch.id !== watch.id);
     return { subject, candidates };
   };
