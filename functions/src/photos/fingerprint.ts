@@ -14,13 +14,14 @@ const LIGHT_SIDE = 40;
 const COLOUR_SIDE = 20;
 
 /** How far, out of 255, resizing and recompressing may move one cell, and all cells on average. */
-const TOLERANCE = { cell: 14, mean: 2.5 };
+const TOLERANCE = { lightCell: 16, colourCell: 8, mean: 2.5 };
 
+/** The most values that one `array-contains-any` query takes. */
 const KEY_COUNT = 30;
-const KEY_STEP = 16;
+const KEY_STEP = 20;
 
 /** Averages a square plane down to `side` cells a side. */
-function shrink(plane: Uint8Array, side: number): number[] {
+function shrink(plane: ArrayLike<number>, side: number): number[] {
   const width = Math.sqrt(plane.length);
   const span = width / side;
   return Array.from({ length: side * side }, (_, cell) => {
@@ -46,10 +47,8 @@ export async function fingerprintPhoto(bytes: Uint8Array): Promise<Fingerprint> 
     .toBuffer();
 
   const plane = (side: number, convert: (r: number, g: number, b: number) => number) => {
-    const samples = Uint8Array.from(
-      { length: SAMPLE_SIDE ** 2 },
-      (_, at) =>
-        convert(rgb.readUInt8(at * 3), rgb.readUInt8(at * 3 + 1), rgb.readUInt8(at * 3 + 2)) + 0.49,
+    const samples = Uint8ClampedArray.from({ length: SAMPLE_SIDE ** 2 }, (_, at) =>
+      convert(rgb.readUInt8(at * 3), rgb.readUInt8(at * 3 + 1), rgb.readUInt8(at * 3 + 2)),
     );
     return Buffer.from(shrink(samples, side).map(Math.round)).toString('base64');
   };
@@ -61,10 +60,11 @@ export async function fingerprintPhoto(bytes: Uint8Array): Promise<Fingerprint> 
   };
 }
 
-function planesAgree(a: Buffer, b: Buffer): boolean {
-  const gaps = a.map((value, cell) => Math.abs(value - b.readUInt8(cell)));
+function planesAgree(a: string, b: string, cellTolerance: number): boolean {
+  const other = decode(b);
+  const gaps = decode(a).map((value, cell) => Math.abs(value - other.readUInt8(cell)));
   const mean = gaps.reduce((sum, gap) => sum + gap, 0) / gaps.length;
-  return mean <= TOLERANCE.mean && gaps.every((gap) => gap <= TOLERANCE.cell);
+  return mean <= TOLERANCE.mean && gaps.every((gap) => gap <= cellTolerance);
 }
 
 /**
@@ -72,21 +72,26 @@ function planesAgree(a: Buffer, b: Buffer): boolean {
  * over the whole picture would miss another dial or bezel.
  */
 export const isSamePhoto = (a: Fingerprint, b: Fingerprint): boolean =>
-  (['blue', 'red', 'light'] as const).every((plane) =>
-    planesAgree(decode(a[plane]), decode(b[plane])),
+  planesAgree(a.blue, b.blue, TOLERANCE.colourCell) &&
+  planesAgree(a.red, b.red, TOLERANCE.colourCell) &&
+  planesAgree(a.light, b.light, TOLERANCE.lightCell);
+
+/** A plane's regions, less the outer ring, where every studio photo shows the same backdrop. */
+function innerRegions(plane: string, side: number): number[] {
+  const isInner = (place: number) => place > 0 && place < side - 1;
+  return shrink(decode(plane), side).filter(
+    (_, cell) => isInner(cell % side) && isInner(Math.floor(cell / side)),
   );
+}
+
+const digest = (text: string) => createHash('sha512').update(text).digest();
 
 /**
  * Locality-sensitive hashes, of which a copy nearly always shares one. Each rounds the averages of
  * the photo's regions at its own boundaries, so a value that drifts over one spoils only a few keys.
  */
 export function lookupKeys({ light, blue, red }: Fingerprint): string[] {
-  const regions = [
-    ...shrink(decode(light), 4),
-    ...shrink(decode(blue), 2),
-    ...shrink(decode(red), 2),
-  ];
-  const digest = (text: string) => createHash('sha256').update(text).digest();
+  const regions = [...innerRegions(light, 8), ...innerRegions(blue, 4), ...innerRegions(red, 4)];
   return Array.from({ length: KEY_COUNT }, (_, key) => {
     const offsets = digest(String(key));
     const steps = regions.map((value, at) =>
