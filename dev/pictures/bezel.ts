@@ -1,7 +1,7 @@
 import { around, cos, group, line, path, polar, repeat, ring } from '../../scripts/artwork/svg';
 import { trimOf, type WatchDesign } from './design';
 import { drawScrew } from './fittings';
-import { inkOn, isPale, type Metal, polished, satin, shade, tone } from './metals';
+import { isPale, type Metal, polished, satin, shade, tone } from './metals';
 import { band, bevel, circle, inset, trace } from './outlines';
 import { atDepth } from './pose';
 import { SCALES } from './scales';
@@ -27,7 +27,10 @@ function drawScale(design: WatchDesign, scale: keyof typeof SCALES): string {
       0.3 * Math.max(cos(facing + 42), 0) ** 14 + 0.13 * Math.max(cos(facing - 140), 0) ** 10;
     return shade(cos(facing + 1) < 0 ? (lowerInsert ?? insert) : insert, glare);
   };
-  const ink = insert && !isPale(insert) ? tone(metal, 0.86) : inkOn('#ffffff');
+  const ink =
+    insert && !isPale(insert)
+      ? tone(metal === 'ceramic' ? 'steel' : metal, 0.86)
+      : tone('steel', 0);
   return [
     scale === 'tachymeter' ? '' : grip(metal),
     band(circle(236), shapeOf(design).opening, ground),
@@ -66,7 +69,7 @@ function drawTop(design: WatchDesign): string {
         const from = (share: number) => (degrees: number) =>
           (bezel(degrees) - 4) * (1 - share) + opening(degrees) * share;
         return band(from(step / 5), from((step + 1.3) / 5), (facing) =>
-          tone(metal, polished(facing + step * 5 - 24) * 0.85 + step * 0.035),
+          tone(metal, polished(facing + step * 2 - 24) * 0.85 + step * 0.035),
         );
       });
     default:

@@ -25,11 +25,13 @@ const BRACELETS = {
 };
 
 const THICKNESS = 30;
+/** Brushing is slow to render, and shows only on this much of each half. */
+const FRONT_LENGTH = 280;
 
 export function bracelet(design: WatchDesign, style: keyof typeof BRACELETS): StrapMaterial {
   const { pitch, centres, breadth, length, corner } = BRACELETS[style];
   const { metal } = design;
-  const gap = stroked(tone(metal, 0.04), 2, 0.85);
+  const gap = stroked(tone(metal, 0.04), 1.7, 0.75);
 
   const curved = (id: string, of: Metal, light: (along: number) => number) =>
     linear(
@@ -47,7 +49,7 @@ export function bracelet(design: WatchDesign, style: keyof typeof BRACELETS): St
         `M${(((((stroke + phase) ** 2 * 0.618) % 1) - 0.5) * (width - 8)).toFixed(1)} ${2 - pitch / 2}v${pitch - 4}`,
     );
 
-  const face = ({ id, width, light }: Row) =>
+  const face = ({ id, index, width, light }: Row) =>
     [
       curved(`${id}b`, metal, (at) => light((at - 0.5) * 26) * 0.86 + 0.1 - at * 0.1),
       curved(
@@ -56,8 +58,10 @@ export function bracelet(design: WatchDesign, style: keyof typeof BRACELETS): St
         (at) => light((at - 0.5) * 40) * 0.85 + 0.1 + 0.27 * cos(at * 340 - 90),
       ),
       path(box(-width / 2, -pitch / 2, width, pitch, 5), `url(#${id}b)`, gap),
-      line(brushing(width, 0), '#000000', 0.8, 0.08),
-      line(brushing(width, 0.4), '#ffffff', 0.8, 0.12),
+      index * pitch < FRONT_LENGTH
+        ? line(brushing(width, 0), '#000000', 0.8, 0.08) +
+          line(brushing(width, 0.4), '#ffffff', 0.8, 0.12)
+        : '',
       line(`M${4 - width / 2} ${3 - pitch / 2}v${pitch - 6}`, tone(metal, light(0) + 0.3), 4),
       line(`M${width / 2 - 4} ${3 - pitch / 2}v${pitch - 6}`, tone(metal, light(0) - 0.3), 5),
       ...centres.map((centre, column) => {

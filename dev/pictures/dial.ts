@@ -63,6 +63,7 @@ function drawFinish({ dial, finish }: WatchDesign): string {
 }
 
 function drawSignature(design: WatchDesign): string {
+  if (design.shape === 'rectangle' || design.shape === 'deco') return '';
   const reach = shapeOf(design).opening(0);
   const ink = inkOn(design.dial);
   const print = (y: number, text: string, height: number) =>
@@ -72,7 +73,7 @@ function drawSignature(design: WatchDesign): string {
   const kind = isChronograph(design) ? 'CHRONOGRAPH' : 'CHRONOMETER';
   return [
     isFree(0) ? print(top, kind, 9) + path(box(-14, top + 13, 28, 1), ink, faded(0.7)) : '',
-    isFree(6) && design.shape !== 'rectangle' ? print(reach * 0.36, 'AUTOMATIC', 7) : '',
+    isFree(6) ? print(reach * 0.36, 'AUTOMATIC', 7) : '',
     isFree(6) && design.bezel === 'dive' ? print(reach * 0.36 + 15, '300 M', 7) : '',
   ].join('');
 }

@@ -44,7 +44,7 @@ export function hide({ strap, strapColour = '#1b1b1d' }: WatchDesign): StrapMate
         [0.96, body],
         [1, rim],
       ),
-      path(box(-width / 2, -PITCH / 2, width, PITCH + 2), `url(#${id})`),
+      path(box(-width / 2, -PITCH / 2 - 3, width, PITCH + 5), `url(#${id})`),
       strap === 'alligator' ? line(scales(row), shade(body, -0.6), 2.4, 0.8) : '',
       strap === 'rubber'
         ? line(groove(width * 0.22), rim, 9) + line(groove(width * 0.22 + 6), gloss, 2.5)

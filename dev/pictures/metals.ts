@@ -5,7 +5,7 @@ const METALS = {
   steel: ['#16181c', '#62666d', '#b9bdc3', '#ffffff'],
   titanium: ['#17181a', '#4f5154', '#8f9193', '#dcdddd'],
   gold: ['#33200a', '#96702a', '#dfbb68', '#fff6d2'],
-  rose: ['#331a10', '#96604a', '#dea88a', '#ffeee0'],
+  rose: ['#2e1b12', '#94674e', '#deb294', '#fff3e6'],
   ceramic: ['#020203', '#111214', '#26282c', '#7b7f87'],
   blued: ['#060b24', '#0f1f5c', '#1c3a9c', '#4169d8'],
 };

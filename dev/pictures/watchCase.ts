@@ -1,4 +1,4 @@
-import { cos, group, line, linear, path, repeat, stroked } from '../../scripts/artwork/svg';
+import { cos, group, line, linear, path, repeat } from '../../scripts/artwork/svg';
 import type { WatchDesign } from './design';
 import { drawCrown, turned } from './fittings';
 import { satin, tone } from './metals';

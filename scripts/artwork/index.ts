@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import sharp from 'sharp';
 import { drawFace, drawHourHand, drawMinuteHand, drawSecondHand } from './dial';
-import { drawAdaptiveIcon, drawFavicon, drawIcon, drawMark } from './mark';
+import { drawAdaptiveIcon, drawFavicon, drawIcon, drawMark, drawSplash } from './mark';
 
 const DIAL_SIDE = 1000;
 
@@ -19,7 +19,7 @@ void Promise.all([
   // The App Store refuses an icon with an alpha channel.
   render(drawIcon(1024)).removeAlpha().toFile(asset('icon.png')),
   render(drawAdaptiveIcon(1024)).toFile(asset('adaptive-icon.png')),
-  render(drawMark(512)).toFile(asset('splash.png')),
+  render(drawSplash(768)).toFile(asset('splash.png')),
   render(drawMark(128)).toFile(asset('mark.png')),
   render(drawFavicon(64)).toFile(asset('favicon.png')),
   ...Object.entries(dialParts).map(([name, draw]) =>

@@ -16,7 +16,7 @@ const hours = around(12, (hour) =>
   line('M0 -420V-378', '#ffffff', hour % 3 ? 8 : 14, hour % 3 ? 0.22 : 0.45),
 );
 
-const dial = hours + group('scale(0.68)', mark);
+const dial = hours + group('scale(0.72)', mark);
 
 const ground = (rx: number) =>
   radial('ground', { cx: 0.3, cy: 0.2, r: 0.9 }, [0, '#26272e'], [1, INK]) +
@@ -24,9 +24,12 @@ const ground = (rx: number) =>
 
 export const drawMark = (side: number) => canvas(side, alone(1.4));
 
+/** Android shows the splash through a circle. */
+export const drawSplash = (side: number) => canvas(side, alone(0.94));
+
 export const drawIcon = (side: number) => canvas(side, ground(0), dial);
 
 /** Android's launchers may mask all but the middle 61%. */
-export const drawAdaptiveIcon = (side: number) => canvas(side, group('scale(0.68)', dial));
+export const drawAdaptiveIcon = (side: number) => canvas(side, group('scale(0.62)', dial));
 
 export const drawFavicon = (side: number) => canvas(side, ground(220), alone(1.15));

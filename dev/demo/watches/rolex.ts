@@ -131,6 +131,11 @@ export const ROLEX = [
     'Two-tone Daytona with a champagne dial and black counters. Serviced last spring and lightly refinished then. The chronograph resets dead on zero.',
     { trim: 'gold', insert: undefined, dial: champagne, finish: 'sunburst', counterColour: black },
   ),
+  daytona(
+    ['116515LN', 2021, 'excellent', 'full set', 128_000],
+    'דייטונה זהב אדום עם לוח שוקולד על רצועת אויסטרפלקס. נוח להפליא גם בקיץ. סט מלא, יד ראשונה.',
+    { metal: 'rose', dial: brown, finish: 'sunburst', counterColour: black, strap: 'rubber' },
+  ),
   dayDate(
     ['228235', 2022, 'excellent', 'full set', 178_000],
     'Day-Date 40 in Everose with the olive dial. Full-length President bracelet with no stretch. A recent insurance valuation comes with it.',
