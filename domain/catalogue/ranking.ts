@@ -19,9 +19,9 @@ interface Candidate {
   position: number;
 }
 
-/** Tier, quality and time share one exact number, so that a listing is turned away in one test. */
-const QUALITY_STEP = 2 ** 43;
-const TIER_STEP = 256 * QUALITY_STEP;
+/** Tier and quality make a rank, which shares one exact number with the time of creation. */
+const RANK_STEP = 2 ** 43;
+const TIER_STEP = 256;
 
 const bestFirst = (a: Candidate, b: Candidate) => b.score - a.score || compareIds(a.id, b.id);
 
@@ -35,23 +35,29 @@ export function topListings(
   const byRelevance = sort === 'relevance';
   let best: Candidate[] = [];
   let bar = -Infinity;
+  let barRank = 0;
 
   for (const { segment, positions, qualities } of selections) {
     const { id, price, createdAt, tier, tierExpiresAt, watch } = segment.columns.listings;
     const values = byRelevance || sort === 'newest' ? createdAt : price;
     for (let at = 0, count = positions.length; at < count; at++) {
       const position = positions[at] ?? 0;
-      let score = values[position] ?? 0;
+      let score = 0;
       if (byRelevance) {
-        if (qualities) score += (qualities[watch[position] ?? 0] ?? 0) * QUALITY_STEP;
+        let rank = qualities?.[watch[position] ?? 0] ?? 0;
+        const bought = tier[position];
         // tierAt, on the columns' plain numbers.
-        if ((tierExpiresAt[position] ?? 0) > time) score += (tier[position] ?? 0) * TIER_STEP;
-      } else score *= sign;
+        if (bought && (tierExpiresAt[position] ?? 0) > time) rank += bought * TIER_STEP;
+        if (rank < barRank) continue;
+        score = rank * RANK_STEP;
+      }
+      score += sign * (values[position] ?? 0);
       if (score < bar) continue;
 
       if (best.push({ score, id: id[position] ?? '', segment, position }) > 2 * limit) {
         best = best.sort(bestFirst).slice(0, limit);
         bar = best[limit - 1]?.score ?? Infinity;
+        barRank = (bar / RANK_STEP) | 0;
       }
     }
   }

@@ -28,7 +28,6 @@ const ANY_LISTING: Key = 'any:';
 const ANY_SEARCH = 'all';
 
 const START = 3;
-const REFERENCE_START = 5;
 
 const distinct = <T>(values: T[]): T[] => [...new Set(values)];
 const shareOf = (key: Key) => SHARES[key.slice(0, key.indexOf(':')) as Kind];
@@ -40,10 +39,11 @@ const ownerKey = (owner: Named): Key =>
   'models' in owner ? brandKey(owner.name) : `line:${nameKey(owner.name)}`;
 
 /** The keys of a reference's start, the most telling first. */
-const referenceKeys = (text: string): Key[] => [
-  ...(text.length >= REFERENCE_START ? [`ref:${text.slice(0, REFERENCE_START)}` as const] : []),
-  ...(text.length >= START ? [`refStart:${text.slice(0, START)}` as const] : []),
-];
+function referenceKeys(text: string): Key[] {
+  const key = (kind: Kind, length: number): Key[] =>
+    text.length >= length ? [`${kind}:${text.slice(0, length)}`] : [];
+  return [...key('ref', 5), ...key('refStart', isNumber(text) ? 3 : 2)];
+}
 
 /** The broad keys come in price bands too, each twice as high as the last. */
 const isBanded = (key: Key) => /^(any|brand|line):/.test(key);

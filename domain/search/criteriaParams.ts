@@ -2,6 +2,7 @@ import { LISTING_LIMITS } from '../listings/limits';
 import { CONDITIONS } from '../listings/types';
 import { nameKey } from '../watches/words';
 import {
+  NO_FILTERS,
   SEARCH_LIMITS,
   SORTS,
   type SearchCriteria,
@@ -66,14 +67,17 @@ export function fromSearchParams(params: Partial<Record<keyof SearchParams, unkn
   };
 }
 
-const fingerprint = ({ query, filters }: SearchCriteria): string =>
-  JSON.stringify([
-    query.split(/\s+/).map(nameKey).filter(Boolean).sort(),
-    Object.entries(filters)
-      .map(([field, value]) => [field, ...toText(value).split(',').sort()])
-      .sort(),
-  ]);
+const inAnyOrder = (parts: string[]): string => parts.filter(Boolean).sort().join();
 
-/** Case, punctuation and the order of words and of choices make no difference. */
-export const sameCriteria = (a: SearchCriteria, b: SearchCriteria): boolean =>
-  fingerprint(a) === fingerprint(b);
+/** Case, spacing, punctuation and the order of words and of choices make no difference. */
+export function sameCriteria(a: SearchCriteria, b: SearchCriteria): boolean {
+  const agree = (read: (criteria: SearchCriteria) => string) => read(a) === read(b);
+  const fields = Object.keys(NO_FILTERS) as (keyof SearchFilters)[];
+  return (
+    fields.every((field) =>
+      agree(({ filters }) => inAnyOrder(toText(filters[field]).split(','))),
+    ) &&
+    (agree(({ query }) => nameKey(query)) ||
+      agree(({ query }) => inAnyOrder(query.split(/\s+/).map(nameKey))))
+  );
+}

@@ -35,7 +35,11 @@ const KINDS = [
     'skydweller|skydweler|סקאי דוולר',
     'sea dweller|seadweller|סי דוולר',
   ],
-  ['Rolex|Cosmograph Daytona|116500LN', 'panda|דיטונה|דאיטונה|daytonna|datyona', 'datejust'],
+  [
+    'Rolex|Cosmograph Daytona|116500LN',
+    'panda|דיטונה|דאיטונה|daytonna|datyona',
+    'datejust|דיי דייט',
+  ],
   [
     'Omega|Speedmaster|310.30.42.50.01.001',
     'moonwatch|moon watch|ספיד מסטר|speed master|310 30 42|310.3|omgea|אומגא',
@@ -67,7 +71,7 @@ const KINDS = [
   ['Oris|Aquis Date|733 7766 4135', '01 733 7766', '01 734'],
   ['Zenith|Chronomaster|03.3100.3600/69', '3.3100|03.3100|זנית', '03.3101'],
   ['A. Lange & Söhne|1815|235.026', 'lange and söhne|soehne|לאנגה 1815', 'lange 1'],
-  ['Richard Mille|RM 011|', 'rm11|rm 011|rm011', 'rm 010|rm 12'],
+  ['Richard Mille|RM 011|', 'rm11|rm 011|rm011', 'rm 010|rm 12|rm11-01'],
   ['Breitling|Navitimer|AB0138', 'brietling|brightling|בריטלינג נויטיימר|ab 0138', 'ab0139'],
   ['Cartier|Panthère|', 'panthere|קרטיה|cartier’s|carteir', 'panerai|tank'],
   [

@@ -1,15 +1,14 @@
 import type { Catalogue } from '../catalogue/catalogue';
-import { HAS_BOX, HAS_PAPERS } from '../catalogue/columns';
 import type { HomeRequest } from '../catalogue/homeListings';
 import { topListings, type Selection } from '../catalogue/ranking';
 import { segmentsOf } from '../catalogue/segments';
-import { CONDITIONS, type Condition, type ListingSummary } from '../listings/types';
-import type { SearchCriteria, Sort } from './criteria';
+import type { Condition, ListingSummary } from '../listings/types';
+import type { SearchCriteria, SearchFilters, Sort } from './criteria';
 import { FILTER_GROUPS, type CriteriaPart } from './filterGroups';
 import { matchWatches } from './matcher/matchWatches';
 import { parseQuery } from './matcher/parseQuery';
 import { watchIndex } from './matcher/watchIndex';
-import { scanColumns, type Scan } from './scanColumns';
+import { excludes, filterColumns, scanColumns, STATES, type Scan } from './scanColumns';
 
 export interface SearchRequest extends HomeRequest {
   criteria: SearchCriteria;
@@ -38,7 +37,7 @@ type Scanned = Scan & Selection;
 const sum = (numbers: number[]) => numbers.reduce((total, number) => total + number, 0);
 const totalOf = (scans: Scanned[]) => sum(scans.map(({ positions }) => positions.length));
 
-function countOptions(scans: Scanned[]): FilterCounts {
+function countOptions(scans: Scanned[], { conditions }: SearchFilters): FilterCounts {
   function byOption<T>(pick: (scan: Scanned) => [options: readonly T[], counts: number[]]) {
     const totals = new Map<T, number>();
     for (const [options, counts] of scans.map(pick)) {
@@ -48,14 +47,16 @@ function countOptions(scans: Scanned[]): FilterCounts {
     }
     return totals;
   }
-  const having = (extra: number) =>
-    sum(scans.flatMap(({ sets }) => sets.filter((_, set) => set & extra)));
+  const having = (extra: 'box' | 'papers') => {
+    const counted = STATES.map((state) => state[extra] && !excludes(conditions, state.condition));
+    return sum(scans.flatMap(({ states }) => states.filter((_, at) => counted[at])));
+  };
   return {
     brands: byOption((scan) => [scan.segment.columns.brands, scan.brands]),
     cities: byOption((scan) => [scan.segment.columns.cities, scan.cities]),
-    conditions: byOption((scan) => [CONDITIONS, scan.conditions]),
-    box: having(HAS_BOX),
-    papers: having(HAS_PAPERS),
+    conditions: byOption((scan) => [STATES.map(({ condition }) => condition), scan.states]),
+    box: having('box'),
+    papers: having('papers'),
   };
 }
 
@@ -70,9 +71,12 @@ function relax(scans: Scanned[], totalWithoutQuery: () => number): SearchResult[
   return total > 0 ? { drop: 'query', total } : null;
 }
 
-/** Builds the text index now, so that the first keystroke doesn't wait for it. */
+/** Builds the indexes now, so that the first keystroke doesn't wait for them. */
 export function prepareSearch(catalogue: Catalogue): void {
-  for (const { columns } of segmentsOf(catalogue)) watchIndex(columns);
+  for (const { columns } of segmentsOf(catalogue)) {
+    watchIndex(columns);
+    filterColumns(columns);
+  }
 }
 
 export function searchCatalogue(catalogue: Catalogue, request: SearchRequest): SearchResult {
@@ -91,7 +95,7 @@ export function searchCatalogue(catalogue: Catalogue, request: SearchRequest): S
   return {
     listings: topListings(scans, request),
     total,
-    counts: countOptions(scans),
+    counts: countOptions(scans, criteria.filters),
     relaxation: total > 0 ? null : relax(scans, () => totalOf(scan(''))),
   };
 }

@@ -7,7 +7,7 @@ Submariner|סאבמרינר|sub,subby,סאב,סבמרינר,סובמרינר,צ�
 Datejust|דייטג׳אסט|dj,דייטג׳סט
 GMT-Master II|ג׳י אם טי מאסטר 2|gmt 2,gmt מאסטר 2
 Daytona|דייטונה|cosmograph daytona,cosmograph,קוסמוגרף דייטונה
-Day-Date|דיי דייט|dd,president,פרזידנט
+Day-Date|דיי דייט|dd,president,presidential,פרזידנט
 Oyster Perpetual|אויסטר פרפטואל|op,אויסטר פרפצ׳ואל
 Explorer|אקספלורר|explorer 1
 Explorer II|אקספלורר 2
@@ -72,7 +72,7 @@ Tank Must|טנק מאסט
 Tank Française|טנק פרנסז
 Tank Américaine|טנק אמריקן
 Tank Louis|טנק לואי
-Ballon Bleu|בלון בלו
+Ballon Bleu|בלון בלו|ballon blue
 Panthère|פנתר|panther
 Pasha|פאשה
 Calibre|קליבר|calibre de cartier
@@ -108,7 +108,7 @@ Endurance Pro|אנדורנס פרו
 Aerospace|אירוספייס
 Colt|קולט
 
-TAG Heuer|טאג הויר|tag,heuer,תג הויר,טאג הוייר,טאג האוור
+TAG Heuer|טאג הויר|tag,heuer,tag hoyer,תג הויר,טאג הוייר,טאג האוור
 Carrera|קררה|קאררה
 Monaco|מונקו
 Aquaracer|אקווהרייסר
@@ -118,7 +118,7 @@ Link|לינק
 Monza|מונזה
 Connected|קונקטד
 
-IWC|איי דבליו סי|iwc schaffhausen,international watch company,שפהאוזן
+IWC|איי דבליו סי|iwc schaffhausen,international watch company,שפהאוזן,איי וו סי
 Portugieser|פורטוגיזר|portuguese,פורטוגזי
 Portofino|פורטופינו
 Pilot|פיילוט|pilots watch,טייסים
@@ -143,7 +143,7 @@ Radiomir|רדיומיר
 Radiomir 1940|רדיומיר 1940
 Mare Nostrum|מארה נוסטרום
 
-Jaeger-LeCoultre|יגר לה קולטר|jlc,jaeger,ז׳ז׳ה לקולטר,ג׳גר לה קולטרה,ייגר לקולטר
+Jaeger-LeCoultre|יגר לה קולטר|jlc,jaeger,ז׳ז׳ה לקולטר,ג׳גר לה קולטרה,ייגר לקולטר,ז׳אגר,ג׳יי אל סי
 Reverso|רברסו|ריברסו,רוורסו
 Reverso Duoface|רברסו דואופייס
 Reverso Duetto|רברסו דואטו
@@ -201,7 +201,7 @@ Pilot|פיילוט
 Captain|קפטן
 Port Royal|פורט רויאל
 
-Richard Mille|ריצ׳רד מיל|rm,רישאר מיל
+Richard Mille|ריצ׳רד מיל|rm,רישאר מיל,ריצ׳רד מילה
 RM 005
 RM 010
 RM 011|RM 011|rm 11

@@ -1,3 +1,4 @@
+import { oncePer } from '../catalogue/oncePer';
 import type { Brand, Named } from './brands';
 import { VARIANT_WORDS } from './descriptors';
 import { findBrand, findLine } from './names';
@@ -7,21 +8,20 @@ import { nameWords } from './words';
 const CASE_SIZE = /^[2-4]\d$/;
 const SLUG_LENGTH = 300;
 
-const variantWords = new Set(
-  [...VARIANT_WORDS, ...NICKNAMES.map(({ names }) => names)].flat().flatMap(nameWords),
-);
+const variantWords = oncePer(({ name }: Brand) => {
+  const nicknames = NICKNAMES.filter(({ brand }) => brand === name).map(({ names }) => names);
+  return new Set([...VARIANT_WORDS, ...nicknames].flat().flatMap(nameWords));
+});
 
 /** A lone digit is the decimal of a size, as in "41.5". */
-const describesVariant = (word: string, at: number, all: string[]): boolean =>
-  variantWords.has(word) ||
-  CASE_SIZE.test(word) ||
-  (/^\d$/.test(word) && CASE_SIZE.test(all[at - 1] ?? ''));
+const describesVariant = (brand: Brand, word = '', before = ''): boolean =>
+  variantWords(brand).has(word) || CASE_SIZE.test(/^\d$/.test(word) ? before : word);
 
 function leadingLine(brand: Brand, parts: string[]): Named | undefined {
   for (let end = parts.length; end > 0; end--) {
     const line = findLine(brand, parts.slice(0, end).join(''));
     if (line) return line;
-    if (!describesVariant(parts[end - 1] ?? '', end - 1, parts)) break;
+    if (!describesVariant(brand, parts[end - 1], parts[end - 2])) break;
   }
   return undefined;
 }

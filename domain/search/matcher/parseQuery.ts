@@ -34,15 +34,19 @@ function toReading(chunks: string[][]): Reading {
   const breaksAt = (at: number) => (spaced[at] ?? true) || isProse(all[at - 1]) || isProse(all[at]);
 
   function probesFor(from: number, to: number, text: string): Probe[] {
-    const before = all[from - 1] ?? '';
+    const { numbered, owners } = vocabulary();
+    const [before = '', after] = [all[from - 1], all[to]];
     const alone = to - from === 1;
+    const whole: Probe[] = [{ kind: 'term', text, quality: EXACT }];
     // The 2 of "Explorer 2" is all there, and doesn't start the reference 214270.
-    if (alone && text.length === 1 && vocabulary().numbered.has(before + text)) {
-      return [{ kind: 'term', text, quality: EXACT }];
-    }
+    if (alone && text.length === 1 && numbered.has(before + text)) return whole;
+
+    // Nor is the 03 of "RM 35-03" the start of anything, or the "day" of "Day-Date".
     const continuesNumber = isNumber(before) && isNumber(text) && text.length < 4;
+    const finished = alone && (continuesNumber || (!!after && owners.has(text + after)));
+    const names = () => (finished ? whole : nameProbes(all.slice(from, to)));
     return [
-      ...(to - from <= MOST_NAME_WORDS ? nameProbes(all.slice(from, to)) : []),
+      ...(to - from <= MOST_NAME_WORDS ? names() : []),
       ...(breaksAt(from) && breaksAt(to) && !continuesNumber ? referenceProbes(text) : []),
     ];
   }
