@@ -14,7 +14,7 @@ export interface Ranked<C extends Comparable = Comparable> {
 
 /** What each difference adds to the distance. */
 const COST = {
-  reference: 7,
+  reference: 5.5,
   variant: 0.5,
   conditionGrade: 0.45,
   year: 0.3,
