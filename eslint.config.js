@@ -12,7 +12,10 @@ const unshipped = folders(
 );
 const firebase = { regex: '^@?firebase', message: 'Reach Firebase through a service.' };
 const react = { regex: '^(react|expo|zustand)', message: 'This layer runs without React.' };
-const zod = { regex: '^zod', message: 'zod is for the server. Declare the rule in domain/.' };
+const serverOnly = {
+  regex: '^zod|findAbuse$',
+  message: 'This is for the server, and stays out of the app.',
+};
 
 const paths = [
   { name: '@expo/vector-icons', message: 'Use components/ui/Icon, which loads one family.' },
@@ -48,24 +51,24 @@ module.exports = defineConfig([
       'import/no-named-as-default-member': 'off',
     },
   },
-  layer(['index.ts', '{app,constants,locales,types,utils}/**'], firebase, zod),
+  layer(['index.ts', '{app,constants,locales,types,utils}/**'], firebase, serverOnly),
   layer(
     ['domain/**'],
     firebase,
     react,
-    zod,
+    serverOnly,
     folders([...APP_LAYERS, 'functions'], 'domain/ imports no other layer.'),
     { ...folders(['locales'], 'domain/ names messages by key only.'), allowTypeImports: true },
   ),
   layer(
     ['services/**'],
-    zod,
+    serverOnly,
     folders(['hooks', 'components', 'app', 'functions'], 'A service knows only domain/ and SDKs.'),
   ),
   layer(
     ['hooks/**'],
     firebase,
-    zod,
+    serverOnly,
     folders(['components', 'app', 'functions'], 'A hook returns data, and knows no view.'),
     {
       ...folders(['services'], 'Use services() from hooks/core/services.'),
@@ -75,7 +78,7 @@ module.exports = defineConfig([
   layer(
     ['components/**'],
     firebase,
-    zod,
+    serverOnly,
     folders(['services', 'app', 'functions'], 'A component gets its data from a hook.'),
   ),
   layer(
@@ -104,8 +107,8 @@ module.exports = defineConfig([
     },
   },
   {
-    // Playwright's fixtures call a function named `use`, which is not React's.
+    // Playwright's fixtures take `{}` when they need nothing, and call a `use` that isn't React's.
     files: ['test/**', 'bench/**'],
-    rules: { 'react-hooks/rules-of-hooks': 'off' },
+    rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' },
   },
 ]);

@@ -1,11 +1,10 @@
 import { cleanLine } from '../language/cleanText';
-import { findAbuse } from '../safety/findAbuse';
 import { findContactDetails } from '../safety/findContactDetails';
 import { plainText } from '../safety/plainText';
 
 export const DISPLAY_NAME_LENGTH = { min: 2, max: 30 } as const;
 
-export type DisplayNameProblem = 'length' | 'contact' | 'controls' | 'abusive' | 'reserved';
+export type DisplayNameProblem = 'length' | 'contact' | 'controls' | 'reserved';
 
 type CheckedName = { ok: true; value: string } | { ok: false; reason: DisplayNameProblem };
 
@@ -29,7 +28,6 @@ function problemWith(name: string): DisplayNameProblem | null {
   const { plain } = plainText(name);
   if (plain.trim().length < DISPLAY_NAME_LENGTH.min) return 'length';
   if (findContactDetails(name).length > 0) return 'contact';
-  if (findAbuse(name).length > 0) return 'abusive';
   const letters = plain.replace(/\P{L}/gu, '');
   return OUR_NAME.test(plain) || RESERVED.some((pattern) => pattern.test(letters))
     ? 'reserved'

@@ -17,6 +17,8 @@ export interface User {
 export interface PrivateAccount {
   email: string;
   termsAcceptedAt: Date;
+  /** The moderator's reason, set while the account is suspended. */
+  suspensionReason?: string | null;
 }
 
 export const NOTIFICATION_TOPICS = ['priceDrops', 'savedSearches', 'messages', 'offers'] as const;
@@ -34,3 +36,6 @@ export const defaultSettings = (language: Language): UserSettings => ({
   pushToken: null,
   notify: { priceDrops: true, savedSearches: true, messages: true, offers: true },
 });
+
+/** The current user. `role` comes from the ID token. */
+export type SignedInUser = User & { email: string };

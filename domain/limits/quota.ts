@@ -1,13 +1,13 @@
 import type { ErrorCode } from '@/locales/types';
-import { Refusal } from '../errors/Refusal';
+import { AppError } from '../errors/AppError';
 import { after } from '../time/durations';
 
 export interface RateLimit {
-  /** The id of its document under `users/{id}/quotas`. */
+  /** Document id under `users/{id}/quotas`. */
   name: string;
   max: number;
   windowMs: number;
-  /** Its message is given `max`. */
+  /** Thrown with `{ max }` as its values. */
   error: ErrorCode;
 }
 
@@ -16,11 +16,11 @@ export interface Quota {
   count: number;
 }
 
-/** The quota after one more use. Throws the limit's refusal when none is left. */
+/** Returns `quota` after one more use. Throws `limit.error` when `limit.max` is reached. */
 export function spend(quota: Quota | null, limit: RateLimit, now: Date): Quota {
   if (!quota || now >= after(quota.windowStart, limit.windowMs)) {
     return { windowStart: now, count: 1 };
   }
-  if (quota.count >= limit.max) throw new Refusal(limit.error, { max: limit.max });
+  if (quota.count >= limit.max) throw new AppError(limit.error, { max: limit.max });
   return { windowStart: quota.windowStart, count: quota.count + 1 };
 }

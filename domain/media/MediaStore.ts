@@ -3,22 +3,22 @@ export interface UploadOptions {
   signal?: AbortSignal;
 }
 
-/** The app's side of photo storage. A path is written once. */
+/** Client interface to photo storage. Paths are write-once. */
 export interface MediaStore {
   put(file: { uri: string }, path: string, options?: UploadOptions): Promise<string>;
   remove(url: string): Promise<void>;
-  /** The address from which this device loads a stored photo. */
-  locate(url: string): string;
+  /** Maps a stored `url` to one that this device can load. */
+  resolveUrl(url: string): string;
 }
 
-/** The server's side of the same storage. It works on paths, and never fetches an address. */
+/** Server interface to photo storage. It accesses files by path and never fetches a URL. */
 export interface ServerMediaStore {
-  /** The path that a URL returned by `put` stands for, or null for any other URL. */
-  pathOf(url: string): string | null;
-  urlOf(path: string): string;
+  /** Returns the path for a URL issued by `put`, or null for any other `url`. */
+  parsePath(url: string): string | null;
+  getUrl(path: string): string;
   read(path: string): Promise<Uint8Array | null>;
-  /** Leaves a path that was written before as it is. */
+  /** Does nothing if `path` already exists. */
   write(path: string, bytes: Uint8Array): Promise<void>;
   remove(path: string): Promise<void>;
-  list(folder: string): Promise<{ path: string; storedAt: Date }[]>;
+  list(directory: string): Promise<{ path: string; storedAt: Date }[]>;
 }

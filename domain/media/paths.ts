@@ -1,9 +1,9 @@
-/** Everything a user uploads, and everything the server makes from it, is under this folder. */
-export const userFolder = (userId: string): string => `users/${userId}/`;
+/** Root directory of a user's uploads and their thumbnails. */
+export const getUserDirectory = (userId: string): string => `users/${userId}/`;
 
-export const photoPath = (userId: string, photoId: string): string =>
-  `${userFolder(userId)}photos/${photoId}.jpg`;
+export const getPhotoPath = (userId: string, photoId: string): string =>
+  `${getUserDirectory(userId)}photos/${photoId}.jpg`;
 
 /** Written only by the server. */
-export const thumbnailPath = (userId: string, photoId: string): string =>
-  `${userFolder(userId)}thumbs/${photoId}.webp`;
+export const getThumbnailPath = (userId: string, photoId: string): string =>
+  `${getUserDirectory(userId)}thumbs/${photoId}.webp`;

@@ -7,7 +7,7 @@ import { setGlobalOptions } from 'firebase-functions/options';
 import type { Expression } from 'firebase-functions/params';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { FUNCTIONS_REGION } from '@/domain/api/calls';
-import { Refusal } from '@/domain/errors/Refusal';
+import { AppError } from '@/domain/errors/AppError';
 import { withDates } from '@/domain/storage/withDates';
 import { ISRAEL_TIME_ZONE } from '@/domain/time/israel';
 import type { Identity } from './core/area';
@@ -18,7 +18,7 @@ import { callables, jobs, pages, triggers } from './registry';
 const MAX_INSTANCES = 10;
 const BACKGROUND_TIMEOUT_SECONDS = 540;
 
-const identityOf = (token: DecodedIdToken): Identity => ({
+const toIdentity = (token: DecodedIdToken): Identity => ({
   id: token.uid,
   email: token.email ?? null,
   emailConfirmed: token.email_verified === true,
@@ -26,20 +26,20 @@ const identityOf = (token: DecodedIdToken): Identity => ({
   signedInAt: new Date(token.auth_time * 1000),
 });
 
-const contentOf = (snapshot?: DocumentSnapshot) =>
+const toDocument = (snapshot?: DocumentSnapshot) =>
   snapshot?.exists ? withDates({ ...snapshot.data(), id: snapshot.id }) : null;
 
-function rethrowForApp(error: unknown): never {
-  if (!(error instanceof Refusal)) throw error;
+function rethrowAsHttpsError(error: unknown): never {
+  if (!(error instanceof AppError)) throw error;
   const status =
     error.code === 'common.errors.signedOut' ? 'unauthenticated' : 'failed-precondition';
-  throw new HttpsError(status, error.code, { refusal: error.code, values: error.values });
+  throw new HttpsError(status, error.code, { code: error.code, values: error.values });
 }
 
-const each = <From, To>(byName: Record<string, From>, make: (from: From) => To) =>
-  Object.fromEntries(Object.entries(byName).map(([name, from]) => [name, make(from)]));
+const mapValues = <From, To>(byName: Record<string, From>, transform: (from: From) => To) =>
+  Object.fromEntries(Object.entries(byName).map(([name, from]) => [name, transform(from)]));
 
-/** Every Cloud Function, bound to the adapters that the entry point hands in. */
+/** Creates all Cloud Functions, bound to the adapters in `services`. */
 export function createFunctions(
   services: ServerServices,
   scheduleRegion: string | Expression<string> = FUNCTIONS_REGION,
@@ -55,28 +55,28 @@ export function createFunctions(
   const background = { memory: '1GiB', timeoutSeconds: BACKGROUND_TIMEOUT_SECONDS } as const;
 
   return {
-    call: each(callables, (callable) =>
+    call: mapValues(callables, (callable) =>
       onCall(({ auth, data }) =>
-        runCallable(server, callable, auth ? identityOf(auth.token) : null, data).catch(
-          rethrowForApp,
+        runCallable(server, callable, auth ? toIdentity(auth.token) : null, data).catch(
+          rethrowAsHttpsError,
         ),
       ),
     ),
-    on: each(triggers, ({ document, when, run }) =>
+    on: mapValues(triggers, ({ document, when, run }) =>
       onDocumentWritten(
         { document, retry: true, concurrency: 8, ...background },
         async ({ data, params }) => {
-          if (when(contentOf(data?.before), contentOf(data?.after))) await run(server, params);
+          if (when(toDocument(data?.before), toDocument(data?.after))) await run(server, params);
         },
       ),
     ),
-    job: each(jobs, ({ schedule, run }) =>
+    job: mapValues(jobs, ({ schedule, run }) =>
       onSchedule(
         { schedule, timeZone: ISRAEL_TIME_ZONE, region: scheduleRegion, ...background },
         async () => void (await run(server)),
       ),
     ),
-    page: each(pages, (page) =>
+    page: mapValues(pages, (page) =>
       onRequest({ cors: true }, (request, response) => page(server, request, response)),
     ),
   };

@@ -1,7 +1,7 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { defaultSettings, type User } from '@/domain/account/types';
 import type { Language } from '@/domain/language/languages';
-import { privateAccountOf, settingsOf, users } from './collections';
+import { getPrivateAccountRef, getSettingsRef, getUsersCollection } from './collections';
 
 /** Writes the three documents of a new account. */
 export function writeProfile(
@@ -10,7 +10,7 @@ export function writeProfile(
   user: User,
   { email, language }: { email: string; language: Language },
 ): void {
-  tx.set(users(db).doc(user.id), user);
-  tx.set(privateAccountOf(db, user.id), { email, termsAcceptedAt: user.createdAt });
-  tx.set(settingsOf(db, user.id), defaultSettings(language));
+  tx.set(getUsersCollection(db).doc(user.id), user);
+  tx.set(getPrivateAccountRef(db, user.id), { email, termsAcceptedAt: user.createdAt });
+  tx.set(getSettingsRef(db, user.id), defaultSettings(language));
 }

@@ -4,7 +4,7 @@ import type { User } from '@/domain/account/types';
 import type { CallInput, CallName, CallResult } from '@/domain/api/calls';
 import type { Server } from './server';
 
-/** What the ID token says. It can be an hour out of date. */
+/** Claims from the ID token, which can be up to an hour old. */
 export interface Identity {
   id: string;
   email: string | null;
@@ -13,14 +13,14 @@ export interface Identity {
   signedInAt: Date;
 }
 
-/** Who may call, and what the handler learns about them. */
+/** Maps each access level to the `caller` argument of the handler. */
 export interface Callers {
   anyone: null;
-  /** Holds a token; may have no profile yet. */
+  /** Authenticated, possibly without a profile. */
   signedIn: Identity;
-  /** Has a profile and isn't suspended. */
+  /** Has a profile and is not suspended. */
   member: User & Pick<Identity, 'signedInAt'>;
-  /** A member whose token and profile both say so. */
+  /** A member with the moderator role in both the token and the profile. */
   moderator: Callers['member'];
 }
 
@@ -31,26 +31,26 @@ export interface Callable<Name extends CallName, Access extends keyof Callers = 
 }
 
 /**
- * Work that follows a write. Events arrive late, twice and out of order, so `run` is told only
- * which document changed and has to read it again.
+ * Firestore write trigger. Events can be late, duplicated and reordered, so `run` receives only the
+ * path parameters and must read the document again.
  */
 export interface Trigger<Document = unknown, Param extends string = 'id'> {
-  /** Such as `listings/{id}`. */
+  /** Path pattern, such as `listings/{id}`. */
   document: string;
-  /** Skips writes that can't matter. Null is a document that doesn't exist. */
+  /** Returns false for irrelevant writes. Null denotes a missing document. */
   when(before: Document | null, after: Document | null): boolean;
   run(server: Server, params: Record<Param, string>): Promise<unknown>;
 }
 
 export interface Job {
-  /** In Cloud Scheduler's words, by Israel's clock: `every 5 minutes`, `every day 00:05`. */
+  /** Cloud Scheduler syntax in Asia/Jerusalem time: `every 5 minutes`, `every day 00:05`. */
   schedule: string;
   run(server: Server): Promise<unknown>;
 }
 
 export type Page = (server: Server, request: Request, response: Response) => Promise<void>;
 
-/** One area's functions, by the names under which they are deployed. */
+/** The functions of one area, keyed by deployed name. */
 export interface Area {
   callables?: { [Name in CallName]?: Callable<Name, keyof Callers> };
   triggers?: Record<string, Trigger<unknown, never>>;

@@ -1,36 +1,39 @@
 import type { CallName } from '@/domain/api/calls';
-import { Refusal } from '@/domain/errors/Refusal';
-import { users } from '../account/collections';
+import { AppError } from '@/domain/errors/AppError';
+import { getUsersCollection } from '../account/collections';
 import type { Callable, Callers, Identity } from './area';
-import { read } from './documents';
+import { readDocument } from './documents';
 import type { Server } from './server';
 
-/** A token outlives suspension, demotion and deletion, so the profile has the last word. */
-async function admit(server: Server, access: keyof Callers, identity: Identity | null) {
+/**
+ * Checks the stored profile too, because a token stays valid after suspension, demotion or
+ * deletion.
+ */
+async function authorizeCaller(server: Server, access: keyof Callers, identity: Identity | null) {
   if (access === 'anyone') return null;
-  if (!identity) throw new Refusal('common.errors.signedOut');
+  if (!identity) throw new AppError('common.errors.signedOut');
   if (access === 'signedIn') return identity;
 
-  const user = await read(users(server.db).doc(identity.id));
-  if (!user) throw new Refusal('common.errors.signedOut');
-  if (user.suspended) throw new Refusal('common.errors.suspended');
-  const moderates = user.role === 'moderator' && identity.roleClaim === 'moderator';
-  if (access === 'moderator' && !moderates) throw new Refusal('common.errors.forbidden');
+  const user = await readDocument(getUsersCollection(server.db).doc(identity.id));
+  if (!user) throw new AppError('common.errors.signedOut');
+  if (user.suspended) throw new AppError('common.errors.suspended');
+  const isModerator = user.role === 'moderator' && identity.roleClaim === 'moderator';
+  if (access === 'moderator' && !isModerator) throw new AppError('common.errors.forbidden');
   return { ...user, signedInAt: identity.signedInAt };
 }
 
-/** The one way into a callable: check the caller, check the input, run. */
+/** Authorizes `identity`, validates `input` and runs `callable`. */
 export async function runCallable(
   server: Server,
   callable: Callable<CallName, keyof Callers>,
   identity: Identity | null,
   input: unknown,
 ): Promise<unknown> {
-  const caller = await admit(server, callable.access, identity);
+  const caller = await authorizeCaller(server, callable.access, identity);
   const parsed = callable.input.safeParse(input);
   if (!parsed.success) {
     const field = String(parsed.error.issues[0]?.path.at(-1) ?? 'input');
-    throw new Refusal('common.errors.invalid', { field });
+    throw new AppError('common.errors.invalid', { field });
   }
   return callable.run(server, caller, parsed.data);
 }

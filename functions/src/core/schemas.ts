@@ -1,7 +1,7 @@
 import { z } from 'zod';
+import { isDocumentId } from '@/domain/storage/ids';
 
-/** The id of a user, or one that the app made. Without `_`, a pair of them is unambiguous. */
-export const plainId = z.string().regex(/^[A-Za-z0-9]{1,64}$/);
+/** A user id or a client-generated id. Excludes `_`, the separator of `createPairId`. */
+export const plainIdSchema = z.string().regex(/^[A-Za-z0-9]{1,64}$/);
 
-/** Any document's id. Without `/`, it can't name another path. */
-export const documentId = z.string().regex(/^[A-Za-z0-9][\w-]{0,199}$/);
+export const documentIdSchema = z.string().refine(isDocumentId);

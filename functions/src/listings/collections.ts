@@ -1,5 +1,5 @@
 import type { Firestore } from 'firebase-admin/firestore';
 import type { Listing } from '@/domain/listings/types';
-import { collection } from '../core/documents';
+import { getCollection } from '../core/documents';
 
-export const listings = (db: Firestore) => collection<Listing>(db, 'listings');
+export const getListingsCollection = (db: Firestore) => getCollection<Listing>(db, 'listings');

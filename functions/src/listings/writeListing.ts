@@ -2,13 +2,13 @@ import { isDeepStrictEqual } from 'node:util';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { catalogueSummary } from '@/domain/catalogue/row';
 import type { Listing } from '@/domain/listings/types';
-import { catalogueRows } from '../catalogue/collections';
+import { getCatalogueRowsCollection } from '../catalogue/collections';
 import type { Server } from '../core/server';
-import { listings } from './collections';
+import { getListingsCollection } from './collections';
 
 /**
- * The only way a listing is created, changed or deleted, so that its catalogue row always moves in
- * the same transaction. `before` must have been read in `tx`; null is a listing that doesn't exist.
+ * Creates, updates or deletes a listing and its catalogue row in `tx`. All listing writes go
+ * through here. `before` must have been read in `tx`; null denotes a missing listing.
  */
 export function writeListing(
   server: Server,
@@ -19,12 +19,12 @@ export function writeListing(
   const id = (after ?? before)?.id;
   if (!id) return;
   const version = (before?.version ?? 0) + 1;
-  const ref = listings(server.db).doc(id);
+  const ref = getListingsCollection(server.db).doc(id);
   if (after) tx.set(ref, { ...after, version, updatedAt: server.now() });
   else tx.delete(ref);
 
   const summary = catalogueSummary(after);
   if (isDeepStrictEqual(summary, catalogueSummary(before))) return;
   const changedAt = FieldValue.serverTimestamp();
-  tx.set(catalogueRows(server.db).doc(id), { id, version, changedAt, summary });
+  tx.set(getCatalogueRowsCollection(server.db).doc(id), { id, version, changedAt, summary });
 }

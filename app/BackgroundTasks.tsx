@@ -1,0 +1,22 @@
+import { ConfirmDialog } from '@/components/layout/ConfirmDialog';
+import { useSessionSync } from '@/hooks/account/useSessionSync';
+import { useUserSettingsSync } from '@/hooks/account/useUserSettings';
+import { useAlertsSync } from '@/hooks/alerts/useAlertsSync';
+import { useBlocksSync } from '@/hooks/blocks/useBlocksSync';
+import { useCatalogueSync } from '@/hooks/catalogue/useCatalogueSync';
+import { useChatSync } from '@/hooks/chat/useChatSync';
+import { usePurchaseRecovery } from '@/hooks/promotion/usePurchaseRecovery';
+import { useSavedSync } from '@/hooks/saved/useSavedSync';
+
+/** Mounts the subscriptions and the dialog host that are independent of the focused screen. */
+export function BackgroundTasks() {
+  useSessionSync();
+  useUserSettingsSync();
+  useCatalogueSync();
+  useSavedSync();
+  useAlertsSync();
+  useBlocksSync();
+  useChatSync();
+  usePurchaseRecovery();
+  return <ConfirmDialog />;
+}

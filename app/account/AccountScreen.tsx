@@ -1,0 +1,3 @@
+import { AccountView } from '@/components/account/AccountView';
+
+export const AccountScreen = () => <AccountView />;

@@ -1,0 +1,3 @@
+import { WelcomeView } from '@/components/account/WelcomeView';
+
+export const WelcomeScreen = () => <WelcomeView />;

@@ -1,0 +1,29 @@
+import { useState } from 'react';
+import { useT } from '@/hooks/language/useLanguage';
+import { Field, type FieldProps } from '../ui/Field';
+import { IconButton } from '../ui/IconButton';
+
+export function PasswordField(props: Omit<FieldProps, 'label'>) {
+  const t = useT();
+  const [shown, setShown] = useState(false);
+  return (
+    <Field
+      testID="password"
+      label={t('account.password')}
+      autoComplete="current-password"
+      {...props}
+      leftToRight
+      autoCapitalize="none"
+      autoCorrect={false}
+      secureTextEntry={!shown}
+      end={
+        <IconButton
+          icon={shown ? 'eye-off-outline' : 'eye-outline'}
+          color="secondary"
+          label={t(shown ? 'account.hidePassword' : 'account.showPassword')}
+          onPress={() => setShown(!shown)}
+        />
+      }
+    />
+  );
+}

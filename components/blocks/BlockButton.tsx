@@ -1,0 +1,1 @@
+export const BlockButton = (_props: { userId: string; name: string; label?: string }) => null;

@@ -1,0 +1,108 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { radius, space } from '@/constants/metrics';
+import { typography } from '@/constants/typography';
+import { listingTitle } from '@/domain/listings/title';
+import type { Listing, ListingSummary } from '@/domain/listings/types';
+import { formatShekels } from '@/domain/money/formatShekels';
+import { useListingFacts } from '@/hooks/detail/useListingFacts';
+import { useTier } from '@/hooks/detail/useTier';
+import { useT } from '@/hooks/language/useLanguage';
+import { openScreen } from '@/hooks/shell/navigation';
+import { createThemedStyles } from '@/hooks/theme/useColors';
+import { useLayout } from '@/hooks/theme/useLayout';
+import { SaveHeart } from '../saved/SaveHeart';
+import { Photo } from '../ui/Photo';
+import { Tappable } from '../ui/Tappable';
+import { Text } from '../ui/Text';
+import { SoldBand } from './SoldBand';
+import { TierPill } from './TierPill';
+
+/** With `status: 'sold'`, the card shows the sold overlay and `soldPriceIls`. */
+export type CardListing = ListingSummary & Partial<Pick<Listing, 'status' | 'soldPriceIls'>>;
+
+interface Props {
+  listing: CardListing;
+  /** Renders a non-interactive card. */
+  preview?: boolean;
+}
+
+export const ListingCard = memo(function ListingCard({ listing, preview }: Props) {
+  const t = useT();
+  const styles = useStyles();
+  const { wide } = useLayout();
+  const facts = useListingFacts(listing);
+  const tier = useTier(listing);
+  const sold = listing.status === 'sold';
+  const framed = !sold && tier !== 'none';
+  const price = sold ? listing.soldPriceIls : listing.priceIls;
+
+  const content = (
+    <>
+      <View style={[styles.picture, wide && !framed && styles.largePicture]}>
+        <Photo url={listing.thumbUrl} alt="" style={styles.photo} />
+        {sold && <SoldBand />}
+        {framed && (
+          <View style={styles.badge}>
+            <TierPill tier={tier} />
+          </View>
+        )}
+      </View>
+      <View style={styles.textBlock}>
+        <Text variant="cardTitle" direction="auto" numberOfLines={2}>
+          {listingTitle(listing)}
+        </Text>
+        <Text variant="caption" color="muted" numberOfLines={1}>
+          {facts}
+        </Text>
+        {price ? (
+          <Text variant="price">{formatShekels(price)}</Text>
+        ) : (
+          <Text variant="small" color="secondary">
+            {t('common.priceNotGiven')}
+          </Text>
+        )}
+      </View>
+    </>
+  );
+
+  if (preview) return <View style={framed && styles.frame}>{content}</View>;
+  return (
+    <View testID={sold ? 'sold-card' : 'listing-card'} style={framed && styles.frame}>
+      <Tappable role="link" label={null} onPress={() => openScreen('Listing', { id: listing.id })}>
+        {content}
+      </Tappable>
+      {!sold && (
+        <View style={[styles.heart, framed && styles.framedHeart]}>
+          <SaveHeart listing={listing} />
+        </View>
+      )}
+    </View>
+  );
+});
+
+const FRAME_PADDING = 10;
+const { cardTitle, caption, price } = typography;
+
+const useStyles = createThemedStyles((colors) => ({
+  frame: {
+    padding: FRAME_PADDING,
+    paddingBottom: space.xs,
+    borderRadius: radius.panel,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.panel,
+  },
+  picture: { overflow: 'hidden', borderRadius: radius.tile },
+  largePicture: { borderRadius: radius.sheet },
+  photo: { aspectRatio: 1 },
+  badge: { position: 'absolute', top: space.sm, start: space.sm },
+  heart: { position: 'absolute', top: 2, end: 2 },
+  framedHeart: { top: FRAME_PADDING - 2, end: FRAME_PADDING - 2 },
+  // Reserves two title lines so that all cards have equal height.
+  textBlock: {
+    gap: space.xs,
+    marginTop: space.sm,
+    minHeight: 2 * cardTitle.lineHeight + caption.lineHeight + price.lineHeight + 2 * space.xs,
+  },
+}));

@@ -1,0 +1,135 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { space } from '@/constants/metrics';
+import { listingTitle } from '@/domain/listings/title';
+import { isOnSale, isPublic } from '@/domain/listings/visibility';
+import { formatShekels } from '@/domain/money/formatShekels';
+import type { ListingDetail } from '@/hooks/detail/useListingDetail';
+import { useT } from '@/hooks/language/useLanguage';
+import { goBack } from '@/hooks/shell/navigation';
+import { usePageTitle } from '@/hooks/shell/usePageTitle';
+import { useLayout } from '@/hooks/theme/useLayout';
+import { ContactActions } from '../chat/ContactActions';
+import { ActionBar } from '../layout/ActionBar';
+import { Column } from '../layout/Column';
+import { OwnerActions } from '../listings/OwnerActions';
+import { OwnerStatus } from '../listings/OwnerStatus';
+import { PriceInsights } from '../pricing/PriceInsights';
+import { SaveHeart } from '../saved/SaveHeart';
+import { ShareButton } from '../sharing/ShareButton';
+import { IconButton } from '../ui/IconButton';
+import { Row, Stack } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { Facts } from './Facts';
+import { Gallery } from './Gallery';
+import { Headline } from './Headline';
+import { SellerSection } from './SellerSection';
+
+const GALLERY_WIDTH_RATIO = 0.57;
+
+export function ListingPage({ summary, fullListing, isOwner }: ListingDetail) {
+  const t = useT();
+  const { wide, width, height, contentWidth } = useLayout();
+  const { top } = useSafeAreaInsets();
+  usePageTitle(listingTitle(summary));
+
+  const listing = fullListing.data ?? null;
+  const buyable = !isOwner && (!listing || isOnSale(listing));
+  const galleryWidth = wide ? Math.round((contentWidth - space.xl) * GALLERY_WIDTH_RATIO) : width;
+
+  const gallery = (
+    <Gallery
+      photoUrls={listing?.photoUrls ?? []}
+      thumbUrl={summary.thumbUrl}
+      width={galleryWidth}
+      height={Math.min(galleryWidth, height * 0.68)}
+    />
+  );
+  const controls = (
+    <Row justify="space-between" style={[styles.controls, { top: top + space.ms }]}>
+      <IconButton
+        icon="chevron-back"
+        color="onInk"
+        fill="scrim"
+        label={t('common.back')}
+        onPress={goBack}
+      />
+      <Row gap="xs">
+        {(!listing || isPublic(listing)) && <ShareButton listing={summary} />}
+        {buyable && <SaveHeart listing={summary} circled />}
+      </Row>
+    </Row>
+  );
+  const headline = (
+    <>
+      <Headline summary={summary} listing={listing} />
+      {isOwner && listing && <OwnerStatus listing={listing} />}
+    </>
+  );
+  const actions = isOwner
+    ? listing && <OwnerActions listing={listing} />
+    : buyable && <ContactActions listing={summary} />;
+  const insights = listing && <PriceInsights listing={listing} />;
+  const facts = <Facts watch={summary} />;
+  const seller = <SellerSection summary={summary} fullListing={fullListing} isOwner={isOwner} />;
+
+  if (wide) {
+    return (
+      <ScrollView testID="listing-detail">
+        <Column gap="xl" style={styles.sideBySide}>
+          <Stack gap="lg" style={{ width: galleryWidth }}>
+            <View>
+              {gallery}
+              {controls}
+            </View>
+            {seller}
+          </Stack>
+          <Stack gap="lg" fill>
+            {headline}
+            {actions}
+            {facts}
+            {insights}
+          </Stack>
+        </Column>
+      </ScrollView>
+    );
+  }
+  return (
+    <Stack testID="listing-detail" gap="none" fill>
+      {controls}
+      <ScrollView>
+        {gallery}
+        <Column gap="lg" style={styles.stacked}>
+          {headline}
+          {facts}
+          {insights}
+          {seller}
+        </Column>
+      </ScrollView>
+      {actions && (
+        <ActionBar>
+          <Row gap="ms">
+            {!isOwner && width > MIN_WIDTH_FOR_PRICE && (
+              <Text variant="lead">{formatShekels(summary.priceIls)}</Text>
+            )}
+            <Stack fill>{actions}</Stack>
+          </Row>
+        </ActionBar>
+      )}
+    </Stack>
+  );
+}
+
+const MIN_WIDTH_FOR_PRICE = 350;
+
+const styles = StyleSheet.create({
+  controls: {
+    position: 'absolute',
+    zIndex: 1,
+    start: space.ms,
+    end: space.ms,
+    pointerEvents: 'box-none',
+  },
+  sideBySide: { flexDirection: 'row', alignItems: 'flex-start', paddingVertical: space.xl },
+  stacked: { paddingVertical: space.lg },
+});

@@ -1,0 +1,40 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { shadows } from '@/constants/effects';
+import { radius, space } from '@/constants/metrics';
+import { createThemedStyles } from '@/hooks/theme/useColors';
+import { SavedAndAlerts } from '../layout/SavedAndAlerts';
+import { Wordmark } from '../layout/Wordmark';
+import { Row, Stack } from '../ui/Stack';
+
+const HEIGHT = 52;
+export const CAPSULE_BOTTOM = space.ms + HEIGHT;
+
+/** Floating header of Home in the narrow layout. */
+export function Capsule() {
+  const styles = useStyles();
+  return (
+    <Row gap="none" style={[styles.capsule, { top: useSafeAreaInsets().top + space.ms }]}>
+      <Stack fill>
+        <Wordmark />
+      </Stack>
+      <SavedAndAlerts />
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  capsule: {
+    position: 'absolute',
+    zIndex: 2,
+    start: space.md,
+    end: space.md,
+    height: HEIGHT,
+    paddingStart: space.ms,
+    paddingEnd: space.sm,
+    borderRadius: radius.capsule,
+    borderWidth: 1,
+    borderColor: colors.tileOnInk,
+    backgroundColor: colors.ink,
+    boxShadow: shadows.capsule,
+  },
+}));

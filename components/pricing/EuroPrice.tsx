@@ -1,0 +1,1 @@
+export const EuroPrice = (_props: { priceIls: number }) => null;

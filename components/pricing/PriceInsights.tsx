@@ -1,0 +1,2 @@
+import type { Listing } from '@/domain/listings/types';
+export const PriceInsights = (_props: { listing: Listing }) => null;

@@ -1,0 +1,1 @@
+export const QuickSearch = (_props: { variant: 'hero' | 'header' }) => null;

@@ -1,0 +1,28 @@
+import type { ComponentProps } from 'react';
+import { TOUCH_TARGET } from '@/constants/metrics';
+import { Icon } from './Icon';
+import { ListRow } from './ListRow';
+
+const MARKS = {
+  checkbox: ['square-outline', 'checkbox'],
+  radio: ['ellipse-outline', 'radio-button-on'],
+} as const;
+
+interface Props extends ComponentProps<typeof ListRow> {
+  role: keyof typeof MARKS;
+  checked: boolean;
+}
+
+/** A checkbox or a radio button with its label. */
+export function Choice({ checked, ...props }: Props) {
+  const [off, on] = MARKS[props.role];
+  return (
+    <ListRow
+      end={null}
+      style={{ minHeight: TOUCH_TARGET }}
+      {...props}
+      aria-checked={checked}
+      start={<Icon name={checked ? on : off} size={22} color={checked ? 'text' : 'muted'} />}
+    />
+  );
+}

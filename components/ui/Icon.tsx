@@ -1,0 +1,36 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { type StyleProp, StyleSheet, type TextStyle, View } from 'react-native';
+import type { ColorName } from '@/constants/colors';
+import { useRightToLeft } from '@/hooks/language/useLanguage';
+import { useColors } from '@/hooks/theme/useColors';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface Props {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+  style?: StyleProp<TextStyle>;
+}
+
+const POINTS_SIDEWAYS = /^((arrow|chevron)-(back|forward|undo)|send|log-(in|out))/;
+
+/** Decorative icon: the parent provides the accessibility label. Arrows are mirrored in RTL. */
+export function Icon({ name, size = 20, color = 'text', style }: Props) {
+  const colors = useColors();
+  const mirrored = useRightToLeft() && POINTS_SIDEWAYS.test(name);
+  // The fixed size prevents layout shift while the icon font loads.
+  return (
+    <View
+      aria-hidden
+      style={[styles.box, { width: size, height: size }, mirrored && styles.mirrored]}
+    >
+      <Ionicons name={name} size={size} color={colors[color]} style={style} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { alignItems: 'center', justifyContent: 'center' },
+  mirrored: { transform: [{ scaleX: -1 }] },
+});

@@ -1,0 +1,49 @@
+import { Platform, Text as NativeText, type TextProps } from 'react-native';
+import type { ColorName } from '@/constants/colors';
+import { type TextVariant, typography } from '@/constants/typography';
+import { useRightToLeft } from '@/hooks/language/useLanguage';
+import { useColors } from '@/hooks/theme/useColors';
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  /** `natural` aligns by the text's own direction. Use it for user-written paragraphs. */
+  align?: 'start' | 'center' | 'end' | 'natural';
+  /**
+   * Use `auto` for user-written text and `ltr` for references and ranges. Alignment still follows
+   * the screen direction.
+   */
+  direction?: 'screen' | 'auto' | 'ltr';
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align = 'start',
+  direction = 'screen',
+  style,
+  ...props
+}: Props) {
+  const colors = useColors();
+  const hebrew = useRightToLeft();
+  // Native platforms swap `left` and `right` automatically in RTL.
+  const [start, end] =
+    hebrew && Platform.OS === 'web' ? (['right', 'left'] as const) : (['left', 'right'] as const);
+  const directions = { screen: hebrew ? 'rtl' : 'ltr', ltr: 'ltr', auto: undefined } as const;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={1.8}
+      {...props}
+      style={[
+        typography[variant],
+        {
+          color: colors[color],
+          textAlign: ({ start, end, center: 'center', natural: undefined } as const)[align],
+          writingDirection: directions[direction],
+        },
+        hebrew && { letterSpacing: 0 },
+        style,
+      ]}
+    />
+  );
+}

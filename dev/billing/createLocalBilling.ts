@@ -1,0 +1,3 @@
+import type { LocalAdapterContext } from '../LocalAdapterContext';
+
+export const createLocalBilling = (_app: LocalAdapterContext) => undefined;

@@ -1,0 +1,3 @@
+import type { DemoContext } from './types';
+
+export async function seedPromotions(_demo: DemoContext): Promise<void> {}

@@ -1,0 +1,3 @@
+import type { LocalAdapterContext } from '../LocalAdapterContext';
+
+export const createLocalMedia = (_app: LocalAdapterContext) => undefined;

@@ -1,0 +1,3 @@
+import type { LocalAdapterContext } from '../LocalAdapterContext';
+
+export const createLocalPush = (_app: LocalAdapterContext) => undefined;

@@ -1,0 +1,85 @@
+import { useEffect } from 'react';
+import { lastUserEntry } from '@/domain/account/storageEntries';
+import type { User } from '@/domain/account/types';
+import { toAppError } from '@/domain/errors/toAppError';
+import { AppError } from '@/domain/errors/AppError';
+import { getSessionKeyPrefix } from '@/domain/storage/StorageEntry';
+import type { AuthUser } from '@/services/account/createAuthService';
+import type { Unsubscribe } from '@/types/Observer';
+import { subscribeWhenLoaded } from '../core/subscribeWhenLoaded';
+import { type LazyServices, getServices } from '../core/services';
+import { showError } from '../shell/useToast';
+import { type Session, useSession } from './useSession';
+
+const setSession = (session: Session) => useSession.setState(session, true);
+
+function watchProfile({ account }: LazyServices, { id, email }: AuthUser): Unsubscribe {
+  const { storage } = getServices();
+  let latestProfile: User | null | undefined;
+
+  const cacheRead = storage.read(lastUserEntry).then((user) => {
+    if (latestProfile === undefined && user?.id === id) setSession({ status: 'signedIn', user });
+  });
+
+  async function applyProfile(profile: User) {
+    const role = await account.readRoleClaim(profile.role).catch(() => 'user' as const);
+    if (latestProfile !== profile) return;
+    const user = { ...profile, email, role };
+    setSession({ status: 'signedIn', user });
+    await storage.writeCache(lastUserEntry, user);
+    await account.syncEmailConfirmed(profile);
+  }
+
+  const stop = account.watchUser(id, {
+    next(profile) {
+      latestProfile = profile;
+      const wasSignedIn = useSession.getState().status === 'signedIn';
+      if (profile?.suspended) showError(new AppError('common.errors.suspended'));
+      if (profile && !profile.suspended) applyProfile(profile).catch(toAppError);
+      else if (profile || wasSignedIn) void account.signOut();
+      else setSession({ status: 'signedOut', needsProfile: true });
+    },
+    async error(error) {
+      await cacheRead;
+      if (latestProfile !== undefined || useSession.getState().status === 'signedIn') return;
+      setSession({ status: 'signedOut' });
+      showError(error);
+    },
+  });
+  return () => {
+    latestProfile = null;
+    stop();
+  };
+}
+
+/** Deletes the previous user's session data from device storage unless they are `authUser`. */
+async function clearPreviousUserData(authUser: AuthUser | null) {
+  const { storage } = getServices();
+  const lastUser = await storage.read(lastUserEntry);
+  if (!lastUser || lastUser.id === authUser?.id) return;
+  await storage.remove(lastUserEntry);
+  await storage.removeAll(getSessionKeyPrefix(lastUser.id));
+}
+
+function watchAuthState(services: LazyServices): Unsubscribe {
+  let stopProfile: Unsubscribe | null = null;
+  const stop = services.account.watchSignIn((authUser) => {
+    stopProfile?.();
+    if (!authUser || useSession.getState().status === 'signedIn')
+      setSession({ status: 'signedOut' });
+    clearPreviousUserData(authUser).catch(toAppError);
+    stopProfile = authUser && watchProfile(services, authUser);
+  });
+  return () => {
+    stop();
+    stopProfile?.();
+  };
+}
+
+/** Synchronizes `useSession` with Firebase Authentication and the profile document. */
+export function useSessionSync(): void {
+  useEffect(
+    () => subscribeWhenLoaded(watchAuthState, () => setSession({ status: 'signedOut' })),
+    [],
+  );
+}

@@ -1,0 +1,128 @@
+import { useLinkingURL } from 'expo-linking';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { parseEmail } from '@/domain/account/credentials';
+import { linkEmailEntry } from '@/domain/account/storageEntries';
+import {
+  EMPTY_FORM,
+  validateField,
+  STEP_FIELDS,
+  type WelcomeField,
+  type WelcomeForm,
+  type WelcomeStep,
+} from '@/domain/account/welcomeForm';
+import { toAppError } from '@/domain/errors/toAppError';
+import type { Language } from '@/domain/language/languages';
+import { subscribeWhenLoaded } from '../core/subscribeWhenLoaded';
+import { loadLazyServices, type LazyServices, getServices } from '../core/services';
+import { useAction } from '../core/useAction';
+import { useLanguage } from '../language/useLanguage';
+import { goBack } from '../shell/navigation';
+import { useSession } from './useSession';
+import { resumePendingAction, clearPendingAction } from './requireSignIn';
+
+const NEXT_STEP: Partial<Record<WelcomeStep, WelcomeStep>> = {
+  link: 'linkSent',
+  reset: 'resetSent',
+  resetSent: 'signIn',
+};
+
+async function submitStep(
+  { account }: LazyServices,
+  step: WelcomeStep,
+  form: WelcomeForm,
+  language: Language,
+) {
+  const { storage } = getServices();
+  const email = parseEmail(form.email) ?? '';
+  const createProfile = () =>
+    account.createProfile({ displayName: form.name, language, acceptsTerms: true });
+  switch (step) {
+    case 'signIn':
+      return account.signIn(email, form.password);
+    case 'signUp':
+      await account.signUp(email, form.password);
+      // A failure is not fatal: confirmation is optional and can be resent from Account.
+      account.sendConfirmation().catch(toAppError);
+      return createProfile();
+    case 'name':
+      return createProfile();
+    case 'link':
+      await account.sendSignInLink(email);
+      return storage.writeCache(linkEmailEntry, email);
+    case 'linkSent':
+    case 'linkOpened':
+      await account.signInWithLink(email, form.link.trim());
+      return storage.remove(linkEmailEntry);
+    case 'reset':
+      return account.sendPasswordReset(email);
+  }
+}
+
+/** Sign-in links are single-use, but native keeps reporting the launch URL. */
+let handledLink: string | null = null;
+
+export function useWelcome() {
+  const session = useSession();
+  const language = useLanguage();
+  const url = useLinkingURL();
+  const [selectedStep, setStep] = useState<WelcomeStep>('signIn');
+  const [form, setForm] = useState(EMPTY_FORM);
+  const [showErrors, setShowErrors] = useState(false);
+
+  const action = useAction(async (services, step: WelcomeStep, values: WelcomeForm) => {
+    await submitStep(services, step, values, language);
+    setStep(NEXT_STEP[step] ?? step);
+    setShowErrors(false);
+  });
+
+  const unnamed = session.status === 'signedOut' && session.needsProfile;
+  const step = unnamed && (selectedStep !== 'signUp' || action.error) ? 'name' : selectedStep;
+
+  const openLink = useEffectEvent(async (link: string) => {
+    handledLink = link;
+    const values = {
+      ...form,
+      link,
+      email: (await getServices().storage.read(linkEmailEntry)) ?? '',
+    };
+    setForm(values);
+    setStep('linkOpened');
+    if (values.email) await action.run('linkOpened', values);
+  });
+  useEffect(
+    () =>
+      subscribeWhenLoaded(({ account }) => {
+        if (url && url !== handledLink && account.isSignInLink(url)) void openLink(url);
+      }),
+    [url],
+  );
+
+  useEffect(() => session.user && resumePendingAction(session.user), [session.user]);
+  useEffect(() => clearPendingAction, []);
+
+  return {
+    step,
+    form,
+    busy: action.busy,
+    error: action.error,
+    supportEmail: getServices().config.supportEmail,
+    getFieldError: (field: WelcomeField) => (showErrors ? validateField(field, form, step) : null),
+    updateForm: (changes: Partial<WelcomeForm>) => setForm((last) => ({ ...last, ...changes })),
+    goToStep(next: WelcomeStep) {
+      setStep(next);
+      setShowErrors(false);
+      action.clearError();
+    },
+    submit() {
+      setShowErrors(true);
+      if (!STEP_FIELDS[step].some((field) => validateField(field, form, step)))
+        void action.run(step, form);
+    },
+    close() {
+      if (unnamed) loadLazyServices().then(({ account }) => account.signOut(), toAppError);
+      goBack();
+    },
+  };
+}
+
+export type WelcomeState = ReturnType<typeof useWelcome>;

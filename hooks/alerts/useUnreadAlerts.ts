@@ -1,0 +1,1 @@
+export const useUnreadAlerts = (): number => 0;

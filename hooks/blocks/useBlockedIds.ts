@@ -1,0 +1,3 @@
+const NOBODY: ReadonlySet<string> = new Set();
+
+export const useBlockedIds = (): ReadonlySet<string> => NOBODY;

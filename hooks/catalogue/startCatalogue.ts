@@ -1,0 +1,37 @@
+import { type Catalogue, mergeRows } from '@/domain/catalogue/catalogue';
+import { sharesHistory } from '@/domain/catalogue/freshness';
+import { recentRowsEntry } from '@/domain/catalogue/recentRowsEntry';
+import { toAppError } from '@/domain/errors/toAppError';
+import { getServices } from '../core/services';
+import { useCatalogueStore } from './useCatalogue';
+
+interface InitialSnapshots {
+  cached: Catalogue | null;
+  firstPage: Catalogue | null;
+}
+
+let initialLoad: Promise<InitialSnapshots> | undefined;
+
+export function reportCatalogueError(error: unknown): null {
+  useCatalogueStore.setState({ error: toAppError(error) });
+  return null;
+}
+
+async function loadInitialSnapshots(): Promise<InitialSnapshots> {
+  const { snapshots, storage } = getServices();
+  const download = snapshots.downloadFirstPage().catch(reportCatalogueError);
+  const [cached, rows] = await Promise.all([snapshots.readCached(), storage.read(recentRowsEntry)]);
+  if (cached)
+    useCatalogueStore.setState({ catalogue: mergeRows(cached, rows ?? []), isComplete: true });
+
+  const firstPage = await download;
+  if (firstPage && !(cached && sharesHistory(cached, firstPage))) {
+    useCatalogueStore.setState({ catalogue: firstPage, isComplete: false });
+    return { cached: null, firstPage };
+  }
+  return { cached, firstPage };
+}
+
+/** Loads the cached snapshot, or the server's first page, into the store. Memoized. */
+export const startCatalogue = (): Promise<InitialSnapshots> =>
+  (initialLoad ??= loadInitialSnapshots());

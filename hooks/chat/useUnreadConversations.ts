@@ -1,0 +1,1 @@
+export const useUnreadConversations = (): number => 0;

@@ -1,0 +1,7 @@
+import { create } from 'zustand';
+import { getServices } from './services';
+
+export const useOnline = create(() => true);
+
+export const startWatchingNetwork = () =>
+  getServices().watchOnline((online) => useOnline.setState(online));

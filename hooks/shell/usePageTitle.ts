@@ -1,0 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+/** Sets the document title on web. */
+export function usePageTitle(title: string): void {
+  const navigation = useNavigation();
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+}

@@ -1,0 +1,3 @@
+import type { Backend } from '../firebase/connectBackend';
+
+export const createPrivacyService = (_backend: Backend) => ({});

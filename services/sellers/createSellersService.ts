@@ -1,0 +1,3 @@
+import type { Backend } from '../firebase/connectBackend';
+
+export const createSellersService = (_backend: Backend) => ({});

@@ -1,0 +1,40 @@
+import { test as base, type BrowserContextOptions, expect, type Page } from '@playwright/test';
+import { randomInt } from 'node:crypto';
+import { PROJECT_ID } from '@/dev/stack/ports';
+import { TestBackend } from './TestBackend';
+import { signIn } from './signIn';
+import { TEST_STACK_CONFIG } from './testStackConfig';
+
+export { expect };
+
+/** Opens `path` in a new browser context, signed in as `user` unless it is null. */
+type OpenPage = (
+  user: { email: string } | null,
+  path?: string,
+  options?: BrowserContextOptions,
+) => Promise<Page>;
+
+export const test = base.extend<{ openPage: OpenPage }, { backend: TestBackend }>({
+  backend: [({}, use) => use(new TestBackend(TEST_STACK_CONFIG, PROJECT_ID)), { scope: 'worker' }],
+
+  async openPage({ browser }, use) {
+    const pages: Page[] = [];
+    const pageErrors: Error[] = [];
+    await use(async (user, path = '/', options) => {
+      const page = await (await browser.newContext(options)).newPage();
+      pages.push(page);
+      page.on('pageerror', (error) => pageErrors.push(error));
+      if (user) {
+        await page.goto('/welcome');
+        await signIn(page, user);
+      }
+      if (!user || path !== '/') await page.goto(path);
+      return page;
+    });
+    await Promise.all(pages.map((page) => page.context().close()));
+    expect(pageErrors).toEqual([]);
+  },
+});
+
+/** Browser tests share one database, so each identifies its listings by a unique reference. */
+export const generateReference = (): string => `${randomInt(100_000, 999_999)}QT`;
