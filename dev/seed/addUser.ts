@@ -1,5 +1,6 @@
 import type { User } from '@/domain/account/types';
 import type { Language } from '@/domain/language/languages';
+import { getSettingsRef } from '@/functions/src/account/collections';
 import { writeProfile } from '@/functions/src/account/writeProfile';
 import type { Server } from '@/functions/src/core/server';
 import { PASSWORD } from '../demo/logins';
@@ -7,7 +8,7 @@ import { generateId } from './generateId';
 
 export type Account = User & { email: string; language: Language };
 
-/** Creates the Auth record and profile documents of an account whose password is `PASSWORD`. */
+/** Creates an account with a registered push token. Its password is `PASSWORD`. */
 export async function addUser(server: Server, overrides: Partial<Account> = {}): Promise<Account> {
   const id = generateId();
   const account: Account = {
@@ -29,5 +30,6 @@ export async function addUser(server: Server, overrides: Partial<Account> = {}):
   await server.db.runTransaction(async (tx) =>
     writeProfile(server.db, tx, user, { email, language }),
   );
+  await getSettingsRef(server.db, user.id).update({ pushToken: `token-${generateId()}` });
   return account;
 }
