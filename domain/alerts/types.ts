@@ -23,3 +23,12 @@ export type AlertContent =
   | { kind: 'reportReviewed'; outcome: 'dismissed' | 'actioned' }
   | { kind: 'reportDue'; reportId: string }
   | { kind: 'accountRestored' };
+
+/** `alerts/{id}`: written by the server, read by `userId`. */
+export interface Alert {
+  id: string;
+  userId: string;
+  content: AlertContent;
+  isRead: boolean;
+  createdAt: Date;
+}
