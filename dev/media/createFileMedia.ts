@@ -1,41 +1,46 @@
+import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { ServerMediaStore } from '@/domain/media/MediaStore';
 import { type StackConfig, getServiceUrl } from '../stack/stackConfig';
-
-const MEDIA_PATH = /^(?:[\w-]+\/)+[\w-]+\.(?:jpg|webp)$/;
+import { getStoredUrlPrefix, isMediaPath, parseMediaPath } from './mediaUrls';
 
 export const getMediaDirectory = (stackConfig: StackConfig): string =>
   join(stackConfig.dataDir, 'media');
+
+/** Marks `path` as removed. The name is a hash, so it keeps no user id after account deletion. */
+export const getTombstonePath = (stackConfig: StackConfig, path: string): string =>
+  join(stackConfig.dataDir, 'media-tombstones', createHash('sha256').update(path).digest('hex'));
 
 const ignoreErrorCode = (code: string) => (error: NodeJS.ErrnoException) => {
   if (error.code !== code) throw error;
   return null;
 };
 
-export function createFileMedia(stackConfig: StackConfig): ServerMediaStore {
-  // Stored URLs always use localhost, so exported data works with and without --lan.
-  const prefix = `${getServiceUrl({ ...stackConfig, host: 'localhost' }, 'local')}/media/`;
+async function writeFileIfMissing(filePath: string, bytes: Uint8Array): Promise<void> {
+  await mkdir(dirname(filePath), { recursive: true });
+  await writeFile(filePath, bytes, { flag: 'wx' }).catch(ignoreErrorCode('EEXIST'));
+}
+
+export function createFileMedia(
+  stackConfig: StackConfig,
+  serverUrl = getServiceUrl(stackConfig, 'local'),
+): ServerMediaStore {
   const resolveFilePath = (path: string) => join(getMediaDirectory(stackConfig), path);
   return {
-    getUrl: (path) => prefix + path,
-    parsePath(url) {
-      const path = url.slice(prefix.length);
-      return url.startsWith(prefix) && MEDIA_PATH.test(path) ? path : null;
-    },
+    getUrl: (path) => getStoredUrlPrefix(serverUrl) + path,
+    parsePath: (url) => parseMediaPath(serverUrl, url),
     read: (path) => readFile(resolveFilePath(path)).catch(ignoreErrorCode('ENOENT')),
-    async write(path, bytes) {
-      await mkdir(dirname(resolveFilePath(path)), { recursive: true });
-      await writeFile(resolveFilePath(path), bytes, { flag: 'wx' }).catch(
-        ignoreErrorCode('EEXIST'),
-      );
+    write: (path, bytes) => writeFileIfMissing(resolveFilePath(path), bytes),
+    async remove(path) {
+      await writeFileIfMissing(getTombstonePath(stackConfig, path), new Uint8Array());
+      await rm(resolveFilePath(path), { force: true });
     },
-    remove: (path) => rm(resolveFilePath(path), { force: true }),
     async list(directory) {
       if (!existsSync(resolveFilePath(directory))) return [];
       const names = await readdir(resolveFilePath(directory), { recursive: true });
-      const paths = names.map((name) => directory + name).filter((path) => MEDIA_PATH.test(path));
+      const paths = names.map((name) => directory + name).filter(isMediaPath);
       return Promise.all(
         paths.map(async (path) => ({ path, storedAt: (await stat(resolveFilePath(path))).mtime })),
       );
