@@ -12,6 +12,7 @@ const options: BuildOptions = {
   entryPoints: positionals.slice(0, 1),
   outdir: positionals[1],
   bundle: true,
+  sourcemap: true,
   platform: 'node',
   format: 'esm',
   target: 'node20',

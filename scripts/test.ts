@@ -1,4 +1,5 @@
 import { runScript } from '@/dev/stack/runScript';
+import { checkIndexes } from './indexes/checkIndexes';
 import { runCommand } from './runCommand';
 import { runWithTestStack } from './runWithTestStack';
 
@@ -12,5 +13,6 @@ runScript(async () => {
   await runWithTestStack({ serveApp: suite !== 'server' }, async () => {
     if (suite !== 'e2e') await runJest('rules', 'functions');
     if (suite !== 'server') await runCommand('playwright', ['test', ...args]);
+    await checkIndexes();
   });
 });

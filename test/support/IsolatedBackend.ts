@@ -8,6 +8,7 @@ import { generateId } from '@/dev/seed/generateId';
 import { clearEmulators } from '@/dev/server/clearEmulators';
 import { createLocalServerServices } from '@/dev/server/createLocalServerServices';
 import { after } from '@/domain/time/durations';
+import { recordIndexUsage } from '@/scripts/indexes/indexUsage';
 import { TestBackend } from './TestBackend';
 import { type TriggerEvent, TriggerPoller } from './TriggerPoller';
 
@@ -49,14 +50,15 @@ export class IsolatedBackend extends TestBackend {
   }
 
   async close() {
+    await recordIndexUsage(this.projectId);
     await this.environment?.cleanup();
     await this.db.terminate();
     rmSync(this.stackConfig.dataDir, { recursive: true });
   }
 
   /** Fixes `server.now()` at `time`. Security rules still use the real clock. */
-  setTime(fixedTime: Date | string) {
-    this.fixedTime = new Date(fixedTime);
+  setTime(time: Date | string) {
+    this.fixedTime = new Date(time);
   }
 
   advanceTime(ms: number) {
