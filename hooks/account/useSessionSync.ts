@@ -2,13 +2,13 @@ import { useEffect } from 'react';
 import { lastUserEntry } from '@/domain/account/storageEntries';
 import type { User } from '@/domain/account/types';
 import { toAppError } from '@/domain/errors/toAppError';
-import { AppError } from '@/domain/errors/AppError';
 import { getSessionKeyPrefix } from '@/domain/storage/StorageEntry';
 import type { AuthUser } from '@/services/account/createAuthService';
 import type { Unsubscribe } from '@/types/Observer';
 import { subscribeWhenLoaded } from '../core/subscribeWhenLoaded';
 import { type LazyServices, getServices } from '../core/services';
 import { showError } from '../shell/useToast';
+import { showSuspension } from './showSuspension';
 import { type Session, useSession } from './useSession';
 
 const setSession = (session: Session) => useSession.setState(session, true);
@@ -30,13 +30,19 @@ function watchProfile({ account }: LazyServices, { id, email }: AuthUser): Unsub
     await account.syncEmailConfirmed(profile);
   }
 
+  async function signOutSuspendedUser() {
+    const privateAccount = await account.readPrivateAccount(id).catch(() => null);
+    await account.signOut();
+    await showSuspension(privateAccount?.suspensionReason ?? null);
+  }
+
   const stop = account.watchUser(id, {
     next(profile) {
       latestProfile = profile;
       const wasSignedIn = useSession.getState().status === 'signedIn';
-      if (profile?.suspended) showError(new AppError('common.errors.suspended'));
-      if (profile && !profile.suspended) applyProfile(profile).catch(toAppError);
-      else if (profile || wasSignedIn) void account.signOut();
+      if (profile?.suspended) signOutSuspendedUser().catch(toAppError);
+      else if (profile) applyProfile(profile).catch(toAppError);
+      else if (wasSignedIn) void account.signOut();
       else setSession({ status: 'signedOut', needsProfile: true });
     },
     async error(error) {

@@ -65,6 +65,8 @@ export const account = {
   unconfirmed: 'Confirm your email to earn a mark on your seller page.',
   resend: 'Send the email again',
   resent: 'We sent a confirmation email.',
+  suspensionReason: 'Reason: {{reason}}',
+  contactSupport: 'Contact support',
   support: 'If you think this is a mistake, write to {{email}}.',
   errors: {
     email: 'Enter an email address, such as name@example.com.',

@@ -63,6 +63,8 @@ export const account: Hebrew<'account'> = {
   unconfirmed: 'אישור האימייל מוסיף סימון לדף המוכר שלך.',
   resend: 'שליחת האימייל שוב',
   resent: 'שלחנו אימייל לאישור הכתובת.',
+  suspensionReason: 'הסיבה: {{reason}}',
+  contactSupport: 'פנייה לתמיכה',
   support: 'אם נראה לך שזו טעות, אפשר לכתוב אל {{email}}.',
   errors: {
     email: 'יש להזין כתובת אימייל, למשל name@example.com.',

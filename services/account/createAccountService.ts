@@ -1,5 +1,5 @@
 import { doc, updateDoc } from 'firebase/firestore';
-import type { Role, User, UserSettings } from '@/domain/account/types';
+import type { PrivateAccount, Role, User, UserSettings } from '@/domain/account/types';
 import type { CallInput } from '@/domain/api/calls';
 import type { Observer } from '@/types/Observer';
 import type { Backend } from '../firebase/connectBackend';
@@ -22,6 +22,9 @@ export function createAccountService(backend: Backend) {
       isDocumentId(id) ? readDocument<User>(doc(db, 'users', id)) : null,
     watchUser: (id: string, observer: Observer<User | null>) =>
       watchDocument(doc(db, 'users', id), observer),
+
+    readPrivateAccount: (userId: string) =>
+      readDocument<PrivateAccount>(doc(db, 'users', userId, 'private', 'account')),
 
     watchSettings: (userId: string, observer: Observer<UserSettings | null>) =>
       watchDocument(getSettingsRef(userId), observer),
