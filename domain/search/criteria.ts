@@ -34,3 +34,5 @@ export const NO_FILTERS: SearchFilters = {
   box: false,
   papers: false,
 };
+
+export const isQueryTooLong = (query: string): boolean => query.length > SEARCH_LIMITS.queryLength;

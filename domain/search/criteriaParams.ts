@@ -62,7 +62,7 @@ export function fromSearchParams(params: Partial<Record<keyof SearchParams, unkn
     papers: text('papers') === '1',
   };
   return {
-    criteria: { query: text('q').slice(0, SEARCH_LIMITS.queryLength), filters },
+    criteria: { query: text('q'), filters },
     sort: SORTS.find((sort) => sort === text('sort')) ?? 'relevance',
   };
 }
