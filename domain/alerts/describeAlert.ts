@@ -5,13 +5,16 @@ import type { ListingSummary } from '../listings/types';
 import { formatPriceChange, formatShekels } from '../money/formatShekels';
 import type { SavedSearch } from '../saved/types';
 import { toSearchParams } from '../search/criteriaParams';
-import type { AlertContent } from './types';
+import type { Alert, AlertContent } from './types';
 
 /** The documents that an alert refers to. Null if not applicable, deleted or unreadable. */
 export interface AlertSubjects {
   listing: Pick<ListingSummary, 'brand' | 'model'> | null;
   search: Pick<SavedSearch, 'name' | 'query' | 'filters'> | null;
 }
+
+/** The target of an alert that has no subject to open. */
+export const ALERTS_PATH = '/alerts';
 
 const ICONS = {
   priceDrop: 'trending-down',
@@ -25,6 +28,9 @@ const ICONS = {
   reportDue: 'time',
   accountRestored: 'person',
 } as const satisfies Record<AlertContent['kind'], string>;
+
+/** A newer server can write kinds that this version of the app cannot describe. */
+export const isKnownAlert = ({ content }: Alert): boolean => content.kind in ICONS;
 
 /** Returns null unless `content` refers to exactly one listing. */
 export function getAlertListingId(content: AlertContent): string | null {
@@ -47,7 +53,7 @@ function buildPath(content: AlertContent, { search }: AlertSubjects): string {
   if (listingId) return `/listing/${listingId}`;
   if (content.kind === 'searchMatches') return buildSearchPath(search);
   if (content.kind === 'reportDue') return '/moderation';
-  return content.kind === 'accountRestored' ? '/account' : '/alerts';
+  return content.kind === 'accountRestored' ? '/account' : ALERTS_PATH;
 }
 
 function buildText(t: Translate, content: AlertContent, { listing, search }: AlertSubjects) {

@@ -1,1 +1,39 @@
-export function requestPushPermission(): void {}
+import { pushPermissionEntry } from '@/domain/alerts/storageEntries';
+import { toAppError } from '@/domain/errors/toAppError';
+import type { Unsubscribe } from '@/types/Observer';
+import { useSession } from '../account/useSession';
+import { getServices, loadLazyServices } from '../core/services';
+
+let hasRequestedSinceSignIn = false;
+
+/** Stores the device's push token for the signed-in user. Resolves to whether there is one. */
+export async function registerPushToken(): Promise<boolean> {
+  const { adapters, storage } = getServices();
+  if (!adapters.push) return false;
+  const pushToken = await adapters.push.register();
+  await storage.writeCache(pushPermissionEntry, pushToken !== null);
+  const { account } = await loadLazyServices();
+  const { user } = useSession.getState();
+  if (user) await account.updateSettings(user.id, { pushToken });
+  return pushToken !== null;
+}
+
+/** Call after a save, message, offer or listing. Registers at most once per sign-in. */
+export function requestPushPermission(): void {
+  if (hasRequestedSinceSignIn) return;
+  hasRequestedSinceSignIn = true;
+  registerPushToken().catch((error) => {
+    hasRequestedSinceSignIn = false;
+    toAppError(error);
+  });
+}
+
+/** Registers at sign-in if permission was granted earlier, which shows no prompt. */
+export function restorePushRegistration(): Unsubscribe {
+  void getServices()
+    .storage.read(pushPermissionEntry)
+    .then((isGranted) => isGranted && requestPushPermission());
+  return () => {
+    hasRequestedSinceSignIn = false;
+  };
+}

@@ -3,7 +3,6 @@ export const alerts = {
   emptyBody: 'Save a watch or a search, and price drops and new matches will appear here.',
   unread: 'New',
   retention: 'Alerts are kept for {{days}} days.',
-  showOlder: 'Show older alerts',
   pushOff: 'Notifications are off, so alerts appear only here.',
   pushUnavailable: "This version of Mahog can't send notifications. Alerts appear only here.",
   enablePush: 'Turn on notifications',

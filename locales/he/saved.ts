@@ -1,3 +1,33 @@
 import type { Hebrew } from '../types';
 
-export const saved: Hebrew<'saved'> = {};
+export const saved: Hebrew<'saved'> = {
+  watches: 'שעונים',
+  searches: 'חיפושים',
+  saveWatch: 'שמירת {{title}}',
+  removeWatch: 'הסרת {{title}} מהשמורים',
+  browse: 'לחיפוש שעון',
+  noWatchesTitle: 'אין עדיין שעונים שמורים',
+  noWatchesBody: 'לוחצים על הלב שליד השעון, ונעדכן כשהמחיר שלו יירד.',
+  noSearchesTitle: 'אין עדיין חיפושים שמורים',
+  noSearchesBody: 'לוחצים על "שמירת חיפוש", ונעדכן כשיתפרסם שעון מתאים.',
+  saveSearch: 'שמירת חיפוש',
+  searchSaved: 'החיפוש נשמר',
+  alreadySaved: 'החיפוש הזה כבר שמור בשם "{{name}}".',
+  allWatches: 'כל השעונים',
+  openSearches: 'לחיפושים השמורים',
+  name: 'שם',
+  notify: 'התראה על התאמות חדשות',
+  notifyDetail: 'לכל היותר התראה אחת בשעה',
+  rename: 'שינוי שם החיפוש',
+  renameSearch: 'שינוי השם של {{name}}',
+  deleteSearch: 'מחיקת {{name}}',
+  deleteTitle: 'למחוק את החיפוש?',
+  deleteBody: 'לא יישלחו עוד התראות על "{{name}}".',
+  errors: {
+    watchLimit: 'אפשר לשמור עד {{max}} שעונים. כדי לשמור עוד, צריך להסיר אחד.',
+    searchLimit: 'אפשר לשמור עד {{max}} חיפושים. כדי לשמור עוד, צריך למחוק אחד.',
+    watchUnavailable: 'השעון {{title}} כבר לא זמין, ולכן לא נשמר.',
+    nameEmpty: 'יש לתת שם לחיפוש.',
+    nameTooLong: 'אפשר להזין עד {{max}} תווים. בשם הזה יש {{length}}.',
+  },
+};

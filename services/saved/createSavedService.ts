@@ -1,3 +1,87 @@
+import {
+  collection,
+  doc,
+  limit,
+  orderBy,
+  query,
+  serverTimestamp,
+  updateDoc,
+  where,
+} from 'firebase/firestore';
+import { AppError, hasErrorCode } from '@/domain/errors/AppError';
+import { isolate } from '@/domain/language/bidi';
+import type { Listing } from '@/domain/listings/types';
+import { SAVED_LIMITS } from '@/domain/saved/limits';
+import type {
+  SavedSearch,
+  SavedSearchSettings,
+  SavedWatch,
+  SavedWatchInput,
+} from '@/domain/saved/types';
+import type { SearchCriteria } from '@/domain/search/criteria';
+import { createPairId } from '@/domain/storage/ids';
+import type { Observer } from '@/types/Observer';
 import type { Backend } from '../firebase/connectBackend';
+import { readDocument, watchQuery } from '../firebase/documents';
+import { rethrowFirebaseError } from '../firebase/mapFirebaseError';
+import { createCountedDocument, deleteCountedDocument } from './countedDocuments';
 
-export const createSavedService = (_backend: Backend) => ({});
+export function createSavedService({ db }: Pick<Backend, 'db'>) {
+  const buildOwnerQuery = (path: string, userId: string, timeField: string, maxCount: number) =>
+    query(
+      collection(db, path),
+      where('userId', '==', userId),
+      orderBy(timeField, 'desc'),
+      limit(maxCount),
+    );
+
+  return {
+    watchSavedWatches: (userId: string, observer: Observer<SavedWatch[]>) =>
+      watchQuery(
+        buildOwnerQuery('savedWatches', userId, 'savedAt', SAVED_LIMITS.watchCount),
+        observer,
+      ),
+
+    watchSavedSearches: (userId: string, observer: Observer<SavedSearch[]>) =>
+      watchQuery(
+        buildOwnerQuery('savedSearches', userId, 'createdAt', SAVED_LIMITS.searchCount),
+        observer,
+      ),
+
+    async saveWatch(userId: string, { listingId, title, priceAtSaveIls }: SavedWatchInput) {
+      const id = createPairId(userId, listingId);
+      const data = { userId, listingId, title, priceAtSaveIls, savedAt: serverTimestamp() };
+      try {
+        await createCountedDocument(db, { collectionName: 'savedWatches', id, userId }, data);
+      } catch (cause) {
+        if (!hasErrorCode(cause, 'common.errors.forbidden')) throw cause;
+        throw new AppError('saved.errors.watchUnavailable', { title: isolate(title) }, { cause });
+      }
+    },
+
+    removeWatch(userId: string, listingId: string) {
+      const id = createPairId(userId, listingId);
+      return deleteCountedDocument(db, { collectionName: 'savedWatches', id, userId });
+    },
+
+    /** Idempotent per `requestId`. */
+    saveSearch(userId: string, requestId: string, search: SearchCriteria & SavedSearchSettings) {
+      const id = createPairId(userId, requestId);
+      const data = { ...search, userId, createdAt: serverTimestamp(), lastNotifiedAt: null };
+      return createCountedDocument(db, { collectionName: 'savedSearches', id, userId }, data);
+    },
+
+    updateSearch: (id: string, changes: Partial<SavedSearchSettings>) =>
+      updateDoc(doc(db, 'savedSearches', id), changes).catch(rethrowFirebaseError),
+
+    deleteSearch: ({ id, userId }: Pick<SavedSearch, 'id' | 'userId'>) =>
+      deleteCountedDocument(db, { collectionName: 'savedSearches', id, userId }),
+
+    /** Resolves to null if the listing is deleted or not readable by this user. */
+    readListing: (id: string) =>
+      readDocument<Listing>(doc(db, 'listings', id)).catch((error) => {
+        if (hasErrorCode(error, 'common.errors.forbidden')) return null;
+        throw error;
+      }),
+  };
+}

@@ -1,0 +1,38 @@
+import { isNewMatch, type ListingCheckpoint } from '@/domain/alerts/isNewMatch';
+import type { Listing } from '@/domain/listings/types';
+import type { SavedSearch } from '@/domain/saved/types';
+import { listingKeys } from '@/domain/search/alertKeys';
+import { createPairId } from '@/domain/storage/ids';
+import { readDocument } from '../core/documents';
+import type { Server } from '../core/server';
+import { getSavedSearchesCollection } from '../saved/collections';
+import { getSearchMatchesCollection } from './collections';
+import { processDocuments } from './processDocuments';
+import { getNextAlertTime, sendPendingMatches } from './sendPendingMatches';
+
+/** Queues the match once, and sends it immediately unless `search` has alerted recently. */
+export async function enqueueMatch(server: Server, search: SavedSearch, listingId: string) {
+  const id = createPairId(search.id, listingId);
+  const ref = getSearchMatchesCollection(server.db).doc(id);
+  const dueAt = getNextAlertTime(search);
+  await server.db.runTransaction(async (tx) => {
+    if (await readDocument(ref, tx)) return;
+    const { id: savedSearchId, userId } = search;
+    tx.create(ref, { id, userId, savedSearchId, listingId, isPending: true, dueAt });
+  });
+  if (dueAt <= server.now()) await sendPendingMatches(server, search.id);
+}
+
+/** Alerts the saved searches that `listing` has started to match since `checkpoint`. Idempotent. */
+export function alertSearchMatches(
+  server: Server,
+  listing: Listing,
+  checkpoint: ListingCheckpoint | null,
+): Promise<void> {
+  const candidates = getSavedSearchesCollection(server.db)
+    .where('notify', '==', true)
+    .where('alertKeys', 'array-contains-any', listingKeys(listing));
+  return processDocuments(candidates, async (search) => {
+    if (isNewMatch(search, listing, checkpoint)) await enqueueMatch(server, search, listing.id);
+  });
+}

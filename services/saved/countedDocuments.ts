@@ -1,0 +1,57 @@
+import {
+  doc,
+  type DocumentData,
+  type Firestore,
+  increment,
+  serverTimestamp,
+  type WriteBatch,
+  writeBatch,
+} from 'firebase/firestore';
+import { AppError } from '@/domain/errors/AppError';
+import { SAVED_LIMITS } from '@/domain/saved/limits';
+import { readDocument } from '../firebase/documents';
+import { rethrowFirebaseError } from '../firebase/mapFirebaseError';
+
+const QUOTAS = {
+  savedWatches: { max: SAVED_LIMITS.watchCount, errorCode: 'saved.errors.watchLimit' },
+  savedSearches: { max: SAVED_LIMITS.searchCount, errorCode: 'saved.errors.searchLimit' },
+} as const;
+
+/** A document that the rules count in `users/{userId}/quotas/{collectionName}`. */
+interface CountedDocument {
+  collectionName: keyof typeof QUOTAS;
+  id: string;
+  userId: string;
+}
+
+const getQuotaRef = (db: Firestore, { userId, collectionName }: CountedDocument) =>
+  doc(db, 'users', userId, 'quotas', collectionName);
+
+function createQuotaBatch(db: Firestore, target: CountedDocument, delta: 1 | -1): WriteBatch {
+  const quota = { count: increment(delta), usedAt: serverTimestamp(), usedFor: target.id };
+  return writeBatch(db).set(getQuotaRef(db, target), quota, { merge: true });
+}
+
+/** Does nothing if `target` exists. Throws an `AppError` that names the limit if it is reached. */
+export async function createCountedDocument(
+  db: Firestore,
+  target: CountedDocument,
+  data: DocumentData,
+): Promise<void> {
+  const ref = doc(db, target.collectionName, target.id);
+  const [existing, quota] = await Promise.all([
+    readDocument(ref),
+    readDocument<{ count: number }>(getQuotaRef(db, target)),
+  ]);
+  if (existing) return;
+  const { max, errorCode } = QUOTAS[target.collectionName];
+  if (quota && quota.count >= max) throw new AppError(errorCode, { max });
+  await createQuotaBatch(db, target, 1).set(ref, data).commit().catch(rethrowFirebaseError);
+}
+
+/** Does nothing if `target` does not exist. */
+export async function deleteCountedDocument(db: Firestore, target: CountedDocument): Promise<void> {
+  const ref = doc(db, target.collectionName, target.id);
+  if (!(await readDocument(ref))) return;
+  await createQuotaBatch(db, target, -1).delete(ref).commit().catch(rethrowFirebaseError);
+}
