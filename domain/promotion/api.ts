@@ -1,1 +1,5 @@
-export interface PromotionCalls {}
+import type { Grant, PaidTier } from './types';
+
+export interface PromotionCalls {
+  redeemReceipt(input: { receiptId: string; listingId: string; tier: PaidTier }): Grant;
+}

@@ -1,0 +1,28 @@
+import { tierAt } from '@/domain/promotion/tierAt';
+import type { Job } from '../core/area';
+import { paginateQuery, readDocument } from '../core/documents';
+import type { Server } from '../core/server';
+import { getListingsCollection } from '../listings/collections';
+import { writeListing } from '../listings/writeListing';
+
+/** Rereads the listing, because a new tier may have been granted since the query. */
+const resetExpiredTier = (server: Server, listingId: string) =>
+  server.db.runTransaction(async (tx) => {
+    const listing = await readDocument(getListingsCollection(server.db).doc(listingId), tx);
+    if (!listing || tierAt(listing, server.now()) !== 'none') return;
+    writeListing(server, tx, listing, { ...listing, tier: 'none', tierExpiresAt: null });
+  });
+
+export const expireTiers: Job = {
+  schedule: 'every 15 minutes',
+  async run(server) {
+    const expiredQuery = getListingsCollection(server.db).where(
+      'tierExpiresAt',
+      '<=',
+      server.now(),
+    );
+    for await (const listings of paginateQuery(expiredQuery)) {
+      for (const { id } of listings) await resetExpiredTier(server, id);
+    }
+  },
+};
