@@ -1,3 +1,4 @@
 import type { Area } from '../core/area';
+import { serveSharePage } from './serveSharePage';
 
-export const sharingArea: Area = {};
+export const sharingArea: Area = { pages: { share: serveSharePage } };
