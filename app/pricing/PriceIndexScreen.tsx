@@ -1,1 +1,3 @@
-export const PriceIndexScreen = () => null;
+import { PriceIndexView } from '@/components/pricing/PriceIndexView';
+
+export const PriceIndexScreen = () => <PriceIndexView />;

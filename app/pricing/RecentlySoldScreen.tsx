@@ -1,1 +1,3 @@
-export const RecentlySoldScreen = () => null;
+import { RecentlySoldView } from '@/components/pricing/RecentlySoldView';
+
+export const RecentlySoldScreen = () => <RecentlySoldView />;

@@ -1,3 +1,5 @@
 import type { Area } from '../core/area';
+import { markSold } from './markSold';
+import { undoSale } from './undoSale';
 
-export const salesArea: Area = {};
+export const salesArea: Area = { callables: { markSold, undoSale } };

@@ -1,0 +1,16 @@
+import type { Listing } from '@/domain/listings/types';
+import { canUndoSale } from '@/domain/sales/soldListing';
+import { useAction } from '../core/useAction';
+import { useClockValue } from '../core/useClockValue';
+import { useT } from '../language/useLanguage';
+import { showError, showSuccess } from '../shell/useToast';
+
+export function useUndoSale(listing: Listing) {
+  const t = useT();
+  const canUndo = useClockValue((now) => canUndoSale(listing, now));
+  const undoSale = useAction(async ({ sales }) => {
+    await sales.undoSale(listing.id);
+    showSuccess(t('sales.undone'));
+  }, showError);
+  return { canUndo, undoSale };
+}
