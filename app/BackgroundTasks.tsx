@@ -6,6 +6,7 @@ import { useBlocksSync } from '@/hooks/blocks/useBlocksSync';
 import { useCatalogueSync } from '@/hooks/catalogue/useCatalogueSync';
 import { useChatSync } from '@/hooks/chat/useChatSync';
 import { usePurchaseRecovery } from '@/hooks/promotion/usePurchaseRecovery';
+import { useLatestSalesSync } from '@/hooks/sales/useLatestSales';
 import { useSavedSync } from '@/hooks/saved/useSavedSync';
 
 /** Mounts the subscriptions and the dialog host that are independent of the focused screen. */
@@ -18,5 +19,6 @@ export function BackgroundTasks() {
   useBlocksSync();
   useChatSync();
   usePurchaseRecovery();
+  useLatestSalesSync();
   return <ConfirmDialog />;
 }

@@ -13,13 +13,18 @@ type Params<Name extends keyof Destinations> = undefined extends Destinations[Na
   ? [params?: Destinations[Name]]
   : [params: Destinations[Name]];
 
+/** Navigates to screen `name`. A tab opened without `params` keeps its current ones. */
 export function openScreen<Name extends keyof Destinations>(
   name: Name,
   ...[params]: Params<Name>
 ): void {
   navigationRef.dispatch(
     name in PATHS.screens.Tabs.screens
-      ? CommonActions.navigate('Tabs', { screen: name, params }, { pop: true })
+      ? CommonActions.navigate(
+          'Tabs',
+          { screen: name, params, merge: params === undefined },
+          { pop: true },
+        )
       : CommonActions.navigate(name, params),
   );
 }
