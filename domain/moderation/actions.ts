@@ -55,17 +55,34 @@ export function getReversalAction(entry: LogEntry): ReversalAction | null {
   return entry.action === 'suspendUser' ? 'restoreUser' : null;
 }
 
+/** True if `action` should have changed its target, but the target needed no change. */
+export const hasNoEffect = (entry: Pick<LogEntry, 'action' | 'hasChangedTarget'>): boolean =>
+  entry.action !== 'dismiss' && !entry.hasChangedTarget;
+
 interface CaseState {
   targetType: ReportTarget['type'];
   openReports: Report[];
   isListingSold: boolean;
+  isListingRemoved: boolean;
+  isUserActive: boolean;
 }
 
-export function getCaseActions({ targetType, openReports, isListingSold }: CaseState) {
-  function isAvailable(action: CaseAction): boolean {
-    if (action === 'voidSale')
-      return isListingSold || openReports.some(({ reason }) => reason === 'heldSale');
-    return canApplyWithoutReport(action) || selectReportsToResolve(action, openReports).length > 0;
+/** An action is available if it would change the target or resolve a report. */
+function isActionAvailable(action: CaseAction, state: CaseState): boolean {
+  const reports = selectReportsToResolve(action, state.openReports);
+  switch (action) {
+    case 'removeListing':
+      return !state.isListingRemoved || reports.length > 0;
+    case 'suspendUser':
+      return state.isUserActive || reports.length > 0;
+    case 'voidSale':
+      return state.isListingSold || reports.some(({ reason }) => reason === 'heldSale');
+    default:
+      return reports.length > 0;
   }
-  return CASE_ACTIONS.filter((action) => canApplyAction(action, targetType) && isAvailable(action));
 }
+
+export const getCaseActions = (state: CaseState): CaseAction[] =>
+  CASE_ACTIONS.filter(
+    (action) => canApplyAction(action, state.targetType) && isActionAvailable(action, state),
+  );

@@ -39,13 +39,14 @@ export interface Evidence {
 export interface CaseFields {
   targetType: ReportTarget['type'];
   targetId: string;
-  /** The reported user, or the seller of the reported listing. */
-  targetUserId: string;
+  /** The reported user or the listing's seller. Null for an anonymized sale. */
+  targetUserId: string | null;
 }
 
 /** `reports/{id}`. Readable only by moderators. */
 export interface Report extends CaseFields {
   id: string;
+  targetUserId: string;
   /** Null in a system report. */
   reporterId: string | null;
   reason: ReportReason | SystemFinding['kind'];

@@ -1,3 +1,87 @@
+import { collection, doc, limit, orderBy, query, where } from 'firebase/firestore';
+import type { CallInput } from '@/domain/api/calls';
+import { hasErrorCode } from '@/domain/errors/AppError';
+import type { Listing } from '@/domain/listings/types';
+import { MAX_CASE_REPORT_COUNT } from '@/domain/moderation/limits';
+import type { CaseFields, LogEntry, Report, ReportTarget } from '@/domain/moderation/types';
+import type { Observer } from '@/types/Observer';
 import type { Backend } from '../firebase/connectBackend';
+import { readDocument, readQuery, watchQuery } from '../firebase/documents';
 
-export const createModerationService = (_backend: Backend) => ({});
+const IS_OPEN = where('status', '==', 'open');
+const OLDEST_FIRST = orderBy('createdAt');
+const NEWEST_FIRST = orderBy('createdAt', 'desc');
+
+const buildTargetFilters = (target: ReportTarget) => [
+  where('targetType', '==', target.type),
+  where('targetId', '==', target.id),
+];
+
+export function createModerationService({ db, callFunction }: Backend) {
+  const reports = collection(db, 'reports');
+  const log = collection(db, 'moderationLog');
+
+  async function readPublicSellerId(listingId: string): Promise<string | null> {
+    try {
+      return (await readDocument<Listing>(doc(db, 'listings', listingId)))?.sellerId ?? null;
+    } catch (error) {
+      if (hasErrorCode(error, 'common.errors.forbidden')) return null;
+      throw error;
+    }
+  }
+
+  return {
+    fileReport: (input: CallInput<'fileReport'>) => callFunction('fileReport', input),
+    decideCase: (input: CallInput<'decideCase'>) => callFunction('decideCase', input),
+    reverseDecision: (input: CallInput<'reverseDecision'>) =>
+      callFunction('reverseDecision', input),
+
+    /** Reports and log entries identify the seller of a listing that is not public. */
+    async readTargetUserId(target: ReportTarget): Promise<string | null> {
+      if (target.type === 'user') return target.id;
+      for (const source of [reports, log]) {
+        const [record] = await readQuery<CaseFields>(
+          query(source, ...buildTargetFilters(target), limit(1)),
+        );
+        if (record) return record.targetUserId;
+      }
+      return readPublicSellerId(target.id);
+    },
+
+    watchQueue: (maxCount: number, observer: Observer<Report[]>) =>
+      watchQuery(query(reports, IS_OPEN, OLDEST_FIRST, limit(maxCount)), observer),
+
+    watchOpenReports: (target: ReportTarget, observer: Observer<Report[]>) =>
+      watchQuery(
+        query(
+          reports,
+          ...buildTargetFilters(target),
+          IS_OPEN,
+          OLDEST_FIRST,
+          limit(MAX_CASE_REPORT_COUNT),
+        ),
+        observer,
+      ),
+
+    watchResolvedReports: (target: ReportTarget, maxCount: number, observer: Observer<Report[]>) =>
+      watchQuery(
+        query(
+          reports,
+          ...buildTargetFilters(target),
+          where('resolvedAt', '!=', null),
+          orderBy('resolvedAt', 'desc'),
+          limit(maxCount),
+        ),
+        observer,
+      ),
+
+    watchLog: (maxCount: number, observer: Observer<LogEntry[]>) =>
+      watchQuery(query(log, NEWEST_FIRST, limit(maxCount)), observer),
+
+    watchUserLog: (userId: string, maxCount: number, observer: Observer<LogEntry[]>) =>
+      watchQuery(
+        query(log, where('targetUserId', '==', userId), NEWEST_FIRST, limit(maxCount)),
+        observer,
+      ),
+  };
+}

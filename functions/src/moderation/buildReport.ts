@@ -3,7 +3,7 @@ import type { CaseFields, Evidence, Report } from '@/domain/moderation/types';
 import { after } from '@/domain/time/durations';
 
 type ReportFields = CaseFields &
-  Pick<Report, 'id' | 'reporterId' | 'reason'> & { evidence: Evidence };
+  Pick<Report, 'id' | 'targetUserId' | 'reporterId' | 'reason'> & { evidence: Evidence };
 
 export const buildReport = (fields: ReportFields, now: Date): Report => ({
   ...fields,

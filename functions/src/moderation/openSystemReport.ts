@@ -1,11 +1,11 @@
 import type { Transaction } from 'firebase-admin/firestore';
+import { pickContent } from '@/domain/listings/pickContent';
 import type { Listing } from '@/domain/listings/types';
 import type { SystemFinding } from '@/domain/moderation/systemReport';
 import type { Evidence } from '@/domain/moderation/types';
 import type { Server } from '../core/server';
 import { buildReport } from './buildReport';
 import { getReportsCollection } from './collections';
-import { pickListingContent } from './pickListingContent';
 
 /** `listing.version` distinguishes a sale from an earlier one that the seller undid. */
 const getSystemReportId = (listing: Listing, finding: SystemFinding): string =>
@@ -16,9 +16,9 @@ const getSystemReportId = (listing: Listing, finding: SystemFinding): string =>
 function buildEvidence(listing: Listing, finding: SystemFinding): Evidence {
   const emptyFields = { reporterText: '', displayName: null, messages: [] };
   if (finding.kind === 'heldSale')
-    return { ...emptyFields, listing: pickListingContent(listing), finding };
+    return { ...emptyFields, listing: pickContent(listing), finding };
   const { content, ...heldRevision } = finding;
-  return { ...emptyFields, listing: pickListingContent(content), finding: heldRevision };
+  return { ...emptyFields, listing: pickContent(content), finding: heldRevision };
 }
 
 /** Adds `finding` to the moderation queue. Performs no reads in `tx`. */

@@ -1,0 +1,9 @@
+import { useT } from '@/hooks/language/useLanguage';
+import type { PagedList } from '@/hooks/moderation/usePagedSubscription';
+import { Button } from '../ui/Button';
+
+export function ShowMoreButton({ list }: { list: PagedList<unknown> }) {
+  const t = useT();
+  if (!list.hasMore) return null;
+  return <Button variant="outlined" label={t('moderation.showMore')} onPress={list.loadMore} />;
+}

@@ -1,0 +1,29 @@
+import { useState } from 'react';
+import type { Observer, Unsubscribe } from '@/types/Observer';
+import type { LazyServices } from '../core/services';
+import { type Loadable, useSubscription } from '../core/useSubscription';
+
+export interface PagedList<T> {
+  items: Loadable<T[]>;
+  hasMore: boolean;
+  loadMore(): void;
+}
+
+/** Subscribes to the first `pageSize` items of a query. `loadMore` adds another page. */
+export function usePagedSubscription<T>(
+  key: string,
+  pageSize: number,
+  subscribe: (services: LazyServices, maxCount: number, observer: Observer<T[]>) => Unsubscribe,
+): PagedList<T> {
+  const [maxCount, setMaxCount] = useState(pageSize);
+  const items = useSubscription<T[]>(
+    key,
+    (services, observer) => subscribe(services, maxCount, observer),
+    maxCount,
+  );
+  return {
+    items,
+    hasMore: items.data?.length === maxCount,
+    loadMore: () => setMaxCount(maxCount + pageSize),
+  };
+}
