@@ -87,6 +87,8 @@ export function Sheet({ title, onClose, footer, children }: Props) {
           backgroundComponent={null}
           handleComponent={Handle}
           animationConfigs={SLIDE}
+          // Removes the container's `overflow: hidden`, which a browser scrolls when focus moves.
+          detached={Platform.OS === 'web'}
           enablePanDownToClose
           enableContentPanningGesture={false}
           enableOverDrag={false}
