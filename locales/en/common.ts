@@ -2,6 +2,7 @@ export const common = {
   appName: 'Mahog',
   back: 'Back',
   close: 'Close',
+  dismissNotice: 'Hide notification',
   cancel: 'Cancel',
   save: 'Save',
   delete: 'Delete',

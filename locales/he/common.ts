@@ -4,6 +4,7 @@ export const common: Hebrew<'common'> = {
   appName: 'מחוג',
   back: 'חזרה',
   close: 'סגירה',
+  dismissNotice: 'הסתרת ההתראה',
   cancel: 'ביטול',
   save: 'שמירה',
   delete: 'מחיקה',
