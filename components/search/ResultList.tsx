@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 import type { ListingSummary } from '@/domain/listings/types';
 import { splitIntoChunks } from '@/domain/lists/splitIntoChunks';
 import { CardRow } from '../cards/CardRow';
+import { ScrollPreserver } from '../ui/ScrollPreserver';
 
 /** Off-screen rows also re-render on each keystroke, so this is below the default of 250. */
 const DRAW_DISTANCE = 120;
@@ -30,18 +31,20 @@ export function ResultList({ listings, columnCount, searchKey, emptyState, onEnd
   }, [searchKey]);
 
   return (
-    <FlashList
-      ref={listRef}
-      testID="search-results"
-      data={rows}
-      renderItem={renderRow}
-      drawDistance={DRAW_DISTANCE}
-      ListEmptyComponent={emptyState}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      onScrollBeginDrag={Keyboard.dismiss}
-      onEndReached={onEndReached}
-      onEndReachedThreshold={1.5}
-    />
+    <ScrollPreserver>
+      <FlashList
+        ref={listRef}
+        testID="search-results"
+        data={rows}
+        renderItem={renderRow}
+        drawDistance={DRAW_DISTANCE}
+        ListEmptyComponent={emptyState}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={Keyboard.dismiss}
+        onEndReached={onEndReached}
+        onEndReachedThreshold={1.5}
+      />
+    </ScrollPreserver>
   );
 }
