@@ -1,1 +1,6 @@
-export const SellScreen = () => null;
+import { SellView } from '@/components/sell/SellView';
+import type { ScreenProps } from '@/types/navigation';
+
+export const SellScreen = ({ route: { params } }: ScreenProps<'Sell'>) => (
+  <SellView copyOf={params?.copyOf} />
+);
