@@ -18,6 +18,11 @@ const serverOnly = {
 };
 
 const paths = [
+  {
+    name: '@shopify/flash-list',
+    importNames: ['FlashList'],
+    message: 'Use components/ui/VirtualList, which keeps its scroll offset under another screen.',
+  },
   { name: '@expo/vector-icons', message: 'Use components/ui/Icon, which loads one family.' },
   {
     name: 'react-native',

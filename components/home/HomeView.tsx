@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/metrics';
@@ -15,6 +14,7 @@ import { Button } from '../ui/Button';
 import { Heading } from '../ui/Heading';
 import { AsyncContent } from '../ui/AsyncContent';
 import { StateCard } from '../ui/StateCard';
+import { VirtualList } from '../ui/VirtualList';
 import { Capsule } from './Capsule';
 import { Hero } from './Hero';
 
@@ -63,7 +63,7 @@ export function HomeView() {
   return (
     <>
       {!wide && <Capsule />}
-      <FlashList
+      <VirtualList
         testID="home-feed"
         data={feed.data}
         getItemType={(item) => item.kind}
@@ -85,8 +85,6 @@ export function HomeView() {
             </AsyncContent>
           </Column>
         }
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
         onEndReached={loadMore}
         onEndReachedThreshold={2}
       />

@@ -33,15 +33,18 @@ export function useHomeFeed(columns: number): { feed: Loadable<FeedItem[]>; load
   const [limit, setLimit] = useState(PAGE_SIZE);
   usePreloadLazyChunk();
 
-  const items = useMemo(
-    () =>
-      catalogue.data
-        ? buildFeed(homeListings(catalogue.data, { now, limit, hiddenSellers }), columns, now)
-        : [],
-    [catalogue.data, now, limit, hiddenSellers, columns],
+  const listings = useMemo(
+    () => (catalogue.data ? homeListings(catalogue.data, { now, limit, hiddenSellers }) : []),
+    [catalogue.data, now, limit, hiddenSellers],
   );
+  const items = useMemo(() => buildFeed(listings, columns, now), [listings, columns, now]);
+
+  function loadMore() {
+    if (listings.length === limit) setLimit(limit + PAGE_SIZE);
+  }
+
   return {
     feed: catalogue.status === 'ready' ? { status: 'ready', data: items } : catalogue,
-    loadMore: () => setLimit(limit + PAGE_SIZE),
+    loadMore,
   };
 }
