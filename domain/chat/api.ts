@@ -1,1 +1,3 @@
-export interface ChatCalls {}
+export interface ChatCalls {
+  markConversationRead(input: { conversationId: string }): void;
+}

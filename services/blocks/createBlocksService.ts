@@ -1,3 +1,18 @@
+import type { Block } from '@/domain/blocks/types';
+import type { Observer } from '@/types/Observer';
 import type { Backend } from '../firebase/connectBackend';
+import { watchDocument, watchQuery } from '../firebase/documents';
+import { waitForWrite } from '../firebase/waitForWrite';
+import { blockUser, getBlockRef, queryBlocks, unblockUser } from './blockDocuments';
 
-export const createBlocksService = (_backend: Backend) => ({});
+export const createBlocksService = ({ db }: Backend) => ({
+  watchBlocks: (blockerId: string, observer: Observer<Block[]>) =>
+    watchQuery(queryBlocks(db, blockerId), observer),
+  watchBlock: (blockerId: string, blockedId: string, observer: Observer<Block | null>) =>
+    watchDocument(getBlockRef(db, blockerId, blockedId), observer),
+
+  blockUser: (blockerId: string, blockedId: string) =>
+    waitForWrite(blockUser(db, blockerId, blockedId)),
+  unblockUser: (blockerId: string, blockedId: string) =>
+    waitForWrite(unblockUser(db, blockerId, blockedId)),
+});

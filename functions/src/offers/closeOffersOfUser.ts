@@ -1,3 +1,34 @@
+import type { Party } from '@/domain/chat/parties';
+import { buildTransitionUpdate } from '@/domain/offers/lifecycle';
+import { paginateQuery, readDocument } from '../core/documents';
 import type { Server } from '../core/server';
+import { getListingsCollection } from '../listings/collections';
+import { cancelDeal } from './cancelDeal';
+import { getOffersCollection } from './collections';
 
-export async function closeOffersOfUser(_server: Server, _userId: string): Promise<void> {}
+function closeOffer(server: Server, offerId: string, party: Party): Promise<void> {
+  const ref = getOffersCollection(server.db).doc(offerId);
+  return server.db.runTransaction(async (tx) => {
+    const offer = await readDocument(ref, tx);
+    if (offer?.status === 'pending') {
+      tx.update(ref, buildTransitionUpdate(offer.madeBy === party ? 'withdraw' : 'decline', party));
+    } else if (offer?.status === 'accepted') {
+      const listing = await readDocument(getListingsCollection(server.db).doc(offer.listingId), tx);
+      if (listing?.status !== 'sold') cancelDeal(server, tx, { offer, listing, party });
+    }
+  });
+}
+
+/**
+ * Withdraws the pending offers that `userId` made, declines those they received, and cancels their
+ * deals on unsold listings. Idempotent. Call it before deleting the user's listings.
+ */
+export async function closeOffersOfUser(server: Server, userId: string): Promise<void> {
+  for (const party of ['buyer', 'seller'] as const) {
+    const query = getOffersCollection(server.db)
+      .where(`${party}Id`, '==', userId)
+      .where('status', 'in', ['pending', 'accepted']);
+    for await (const offers of paginateQuery(query))
+      for (const { id } of offers) await closeOffer(server, id, party);
+  }
+}

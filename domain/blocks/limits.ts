@@ -1,0 +1,1 @@
+export const MAX_BLOCK_COUNT = 1_000;

@@ -1,0 +1,60 @@
+import type { Firestore } from 'firebase/firestore';
+import { MESSAGE_RATE_LIMIT } from '@/domain/chat/limits';
+import { buildTextMessage } from '@/domain/chat/message';
+import type { Conversation } from '@/domain/chat/types';
+import { AppError, hasErrorCode } from '@/domain/errors/AppError';
+import { createPairId } from '@/domain/storage/ids';
+import { readDocument } from '../firebase/documents';
+import { commitRateLimitedBatch, readRateLimitError } from '../firebase/quota';
+import { addMessageWrites, getConversationRef, getMessageRef } from './chatDocuments';
+import { readContactError } from './readContactError';
+
+export interface NewMessage {
+  /** Client-generated. Sending the same id again has no effect. */
+  id: string;
+  conversation: Conversation;
+  senderId: string;
+  text: string;
+}
+
+/** The rules deny a first message when the listing is no longer on sale. */
+async function readMissingConversationError(db: Firestore, conversationId: string) {
+  const conversation = await readDocument(getConversationRef(db, conversationId));
+  return conversation ? null : new AppError('chat.errors.listingUnavailable');
+}
+
+/** Writes a text message. Reads only after a denial, to reject with the specific cause. */
+export async function sendMessage(
+  db: Firestore,
+  { id, conversation, senderId, text }: NewMessage,
+): Promise<void> {
+  const message = buildTextMessage({ id, conversationId: conversation.id, senderId, text });
+  try {
+    await commitRateLimitedBatch(db, {
+      userId: senderId,
+      limit: MESSAGE_RATE_LIMIT,
+      usedFor: createPairId(conversation.id, id),
+      addWrites: (batch) => addMessageWrites(db, batch, conversation, message),
+    });
+  } catch (error) {
+    if (!hasErrorCode(error, 'common.errors.forbidden')) throw error;
+    const isAlreadySent = (await readDocument(getMessageRef(db, conversation.id, id))) !== null;
+    if (isAlreadySent) return;
+    throw (
+      (await readContactError(db, conversation, senderId)) ??
+      (await readMissingConversationError(db, conversation.id)) ??
+      (await readRateLimitError(db, senderId, MESSAGE_RATE_LIMIT)) ??
+      error
+    );
+  }
+}
+
+/** Returns a `sendMessage` that writes one message at a time, so that retries cannot reorder. */
+export function createMessageQueue(db: Firestore) {
+  let previousWrite: Promise<unknown> = Promise.resolve();
+  return function enqueueMessage(message: NewMessage): Promise<void> {
+    const write = previousWrite.then(() => sendMessage(db, message));
+    previousWrite = write.catch(() => undefined);
+    return write;
+  };
+}

@@ -1,0 +1,54 @@
+import {
+  doc,
+  type Firestore,
+  increment,
+  serverTimestamp,
+  writeBatch,
+  type WriteBatch,
+} from 'firebase/firestore';
+import { AppError, hasErrorCode } from '@/domain/errors/AppError';
+import type { Quota, RateLimit } from '@/domain/limits/quota';
+import { readDocument } from './documents';
+import { rethrowFirebaseError } from './mapFirebaseError';
+
+interface RateLimitedWrite {
+  userId: string;
+  limit: RateLimit;
+  /** Identifies the document that is counted, as `isCountedInQuota` in the rules expects. */
+  usedFor: string;
+  /** Called once per attempt. */
+  addWrites(batch: WriteBatch): void;
+}
+
+const getQuotaRef = (db: Firestore, userId: string, limit: RateLimit) =>
+  doc(db, 'users', userId, 'quotas', limit.name);
+
+/**
+ * Commits a batch together with its quota update, without reading first and without the device
+ * clock. It increments the current window. If the rules deny that, it starts a new window.
+ */
+export async function commitRateLimitedBatch(
+  db: Firestore,
+  { userId, limit, usedFor, addWrites }: RateLimitedWrite,
+): Promise<void> {
+  function commitBatch(windowFields: object) {
+    const batch = writeBatch(db);
+    addWrites(batch);
+    const quota = { ...windowFields, usedAt: serverTimestamp(), usedFor };
+    batch.set(getQuotaRef(db, userId, limit), quota, { merge: true });
+    return batch.commit().catch(rethrowFirebaseError);
+  }
+
+  try {
+    await commitBatch({ count: increment(1) });
+  } catch (error) {
+    if (!hasErrorCode(error, 'common.errors.forbidden')) throw error;
+    await commitBatch({ count: 1, windowStart: serverTimestamp() });
+  }
+}
+
+/** Explains a denied `commitRateLimitedBatch`: resolves to `limit.error` if the window is full. */
+export async function readRateLimitError(db: Firestore, userId: string, limit: RateLimit) {
+  const quota = await readDocument<Quota>(getQuotaRef(db, userId, limit));
+  return quota && quota.count >= limit.max ? new AppError(limit.error, { max: limit.max }) : null;
+}
