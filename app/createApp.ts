@@ -1,4 +1,5 @@
 import { useSession } from '@/hooks/account/useSession';
+import { restoreBlockedIds } from '@/hooks/blocks/restoreBlockedIds';
 import { startCatalogue } from '@/hooks/catalogue/startCatalogue';
 import { registerServices } from '@/hooks/core/services';
 import { startWatchingNetwork } from '@/hooks/core/useOnline';
@@ -21,6 +22,7 @@ export function createApp(setup: Setup) {
   );
   startWatchingNetwork();
   void restoreLanguage();
+  void restoreBlockedIds();
   void startCatalogue();
   return App;
 }
