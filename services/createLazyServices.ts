@@ -3,6 +3,7 @@ import { createAlertsService } from './alerts/createAlertsService';
 import { createBlocksService } from './blocks/createBlocksService';
 import { createCatalogueService } from './catalogue/createCatalogueService';
 import { createChatService } from './chat/createChatService';
+import { createDealerService } from './dealer/createDealerService';
 import { createDetailService } from './detail/createDetailService';
 import { createListingsService } from './listings/createListingsService';
 import { createModerationService } from './moderation/createModerationService';
@@ -26,6 +27,7 @@ export function createLazyServices(config: AppConfig, adapters: Adapters) {
     blocks: createBlocksService(backend),
     catalogue: createCatalogueService(backend),
     chat: createChatService(backend),
+    dealer: createDealerService(backend),
     detail: createDetailService(backend),
     listings: createListingsService(backend),
     moderation: createModerationService(backend),

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { after, DAY, HOUR } from '@/domain/time/durations';
 import { SHOTS } from '../pictures/design';
 import { photographWatch } from '../pictures/photographWatch';
-import { addListing } from '../seed/addListing';
+import { addInspectedListing } from '../seed/addInspectedListing';
 import { addPhoto } from '../seed/addPhoto';
 import { clearEmulators } from '../server/clearEmulators';
 import { getExportDirectory } from '../stack/emulatorCommand';
@@ -41,7 +41,7 @@ export async function seedDemo(
         SHOTS.map(async (shot) => addPhoto(server.media, id, await photographWatch(design, shot))),
       );
       const age = index < ACTIVE_LISTING_COUNT ? (1 + index * 9) * HOUR : index * DAY;
-      return addListing(server, id, {
+      return addInspectedListing(server, id, {
         ...content,
         photoUrls,
         city: city ?? 'tel-aviv',

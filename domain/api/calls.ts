@@ -1,6 +1,7 @@
 import type { AccountCalls } from '../account/api';
 import type { AlertsCalls } from '../alerts/api';
 import type { ChatCalls } from '../chat/api';
+import type { DealerCalls } from '../dealer/api';
 import type { ListingsCalls } from '../listings/api';
 import type { ModerationCalls } from '../moderation/api';
 import type { OffersCalls } from '../offers/api';
@@ -12,6 +13,7 @@ import type { SalesCalls } from '../sales/api';
 export type Calls = AccountCalls &
   AlertsCalls &
   ChatCalls &
+  DealerCalls &
   ListingsCalls &
   ModerationCalls &
   OffersCalls &

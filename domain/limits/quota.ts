@@ -16,11 +16,10 @@ export interface Quota {
   count: number;
 }
 
-/** Returns `quota` after one more use. Throws `limit.error` when `limit.max` is reached. */
-export function spend(quota: Quota | null, limit: RateLimit, now: Date): Quota {
-  if (!quota || now >= after(quota.windowStart, limit.windowMs)) {
-    return { windowStart: now, count: 1 };
-  }
-  if (quota.count >= limit.max) throw new AppError(limit.error, { max: limit.max });
-  return { windowStart: quota.windowStart, count: quota.count + 1 };
+/** Returns `quota` after `useCount` more uses. Throws `limit.error` above `limit.max`. */
+export function spend(quota: Quota | null, limit: RateLimit, now: Date, useCount = 1): Quota {
+  const isInWindow = quota !== null && now < after(quota.windowStart, limit.windowMs);
+  const { windowStart, count } = isInWindow ? quota : { windowStart: now, count: 0 };
+  if (count + useCount > limit.max) throw new AppError(limit.error, { max: limit.max });
+  return { windowStart, count: count + useCount };
 }

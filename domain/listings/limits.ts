@@ -1,3 +1,6 @@
+import type { RateLimit } from '../limits/quota';
+import { DAY } from '../time/durations';
+
 export const LISTING_LIMITS = {
   minPhotos: 1,
   maxPhotos: 10,
@@ -10,3 +13,17 @@ export const LISTING_LIMITS = {
   descriptionLength: 2_000,
   stockNumberLength: 30,
 } as const;
+
+export const NEW_LISTING_RATE_LIMIT: RateLimit = {
+  name: 'newListings',
+  max: 200,
+  windowMs: DAY,
+  error: 'listings.errors.tooManyListings',
+};
+
+export const EDIT_RATE_LIMIT: RateLimit = {
+  name: 'listingEdits',
+  max: 1_000,
+  windowMs: DAY,
+  error: 'listings.errors.tooManyEdits',
+};

@@ -1,3 +1,5 @@
+import type { SaleStatus } from '../sales/types';
+
 export const CONDITIONS = ['new', 'unworn', 'excellent', 'good', 'fair'] as const;
 export type Condition = (typeof CONDITIONS)[number];
 
@@ -42,6 +44,8 @@ export interface Listing extends ListingContent {
   dealOfferId: string | null;
   soldPriceIls: number | null;
   soldAt: Date | null;
+  /** Mirror of the ledger status while sold. Recently sold omits held and voided sales. */
+  saleStatus?: SaleStatus | null;
   /** When it first became Active. */
   publishedAt: Date | null;
   createdAt: Date;
@@ -69,3 +73,10 @@ export type ListingSummary = Pick<
   | 'tierExpiresAt'
   | 'createdAt'
 >;
+
+/** `priceHistory/{listingId}_{revision}`: one document per approved price, including the first. */
+export interface PriceHistoryEntry {
+  listingId: string;
+  priceIls: number;
+  changedAt: Date;
+}

@@ -3,6 +3,7 @@ import { accountArea } from './account';
 import { alertsArea } from './alerts';
 import { catalogueArea } from './catalogue';
 import { chatArea } from './chat';
+import { dealerArea } from './dealer';
 import { listingsArea } from './listings';
 import { moderationArea } from './moderation';
 import { offersArea } from './offers';
@@ -18,6 +19,7 @@ const areas: Area[] = [
   alertsArea,
   catalogueArea,
   chatArea,
+  dealerArea,
   listingsArea,
   moderationArea,
   offersArea,

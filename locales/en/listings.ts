@@ -1,1 +1,118 @@
-export const listings = {};
+export const listings = {
+  title: 'My listings',
+  loadOlder: 'Load older listings',
+  tabs: {
+    active: 'Active',
+    pending: 'Pending',
+    paused: 'Paused',
+    sold: 'Sold',
+    rejected: 'Rejected',
+  },
+  empty: {
+    active: {
+      title: 'Nothing on sale right now',
+      body: 'List a watch, and buyers can find it as soon as it passes the safety check.',
+    },
+    pending: {
+      title: 'Nothing is waiting',
+      body: 'A new listing waits here during the safety check, usually for a few seconds.',
+    },
+    paused: {
+      title: 'No paused listings',
+      body: 'Pause a listing to hide it from buyers without deleting it.',
+    },
+    sold: {
+      title: 'No sales yet',
+      body: 'When a watch finds its buyer, mark it sold and it moves here.',
+    },
+    rejected: {
+      title: 'Nothing to fix',
+      body: "A listing that doesn't pass the safety check appears here with the reason.",
+    },
+  },
+  actions: {
+    edit: 'Edit',
+    fix: 'Fix',
+    restoreApproved: 'Restore',
+    pause: 'Pause',
+    resume: 'Resume',
+    sell: 'Mark sold',
+    promote: 'Promote',
+    copy: 'Start from a copy',
+    delete: 'Delete listing',
+    more: 'More actions',
+  },
+  completed: {
+    pause: 'Listing paused',
+    resume: 'The listing is back on sale',
+    restoreApproved: 'The approved version is back',
+    delete: 'Listing deleted',
+  },
+  confirmDelete: {
+    title: 'Delete this listing?',
+    body: '{{title}} and its photos will be deleted for good. Open offers are declined, and your chats stay.',
+  },
+  review: {
+    title: 'Under review',
+    unchecked: 'The safety check usually takes a few seconds.',
+    held: 'A moderator is taking a closer look, and will decide within 24 hours.',
+    editUnchecked: 'Your changes are being checked. Until then, the listing stays as it was.',
+    editHeld:
+      'A moderator will look at your changes within 24 hours. Until then, the listing stays as it was.',
+    rejectedTitle: "This didn't pass the safety check",
+    restoreHint: 'Fix it, or restore the last approved version.',
+    removedTitle: 'Removed by a moderator',
+    paused: "Buyers can't see this listing until you resume it.",
+    recent: 'Just submitted',
+    passedTitle: 'Passed the safety check',
+    passedActive: 'The listing is Active, and buyers can find it.',
+    passedPaused: 'The listing stays paused until you resume it.',
+  },
+  fields: {
+    brand: 'The brand',
+    model: 'The model',
+    reference: 'The reference',
+    description: 'The description',
+  },
+  rejection: {
+    noPhotos: 'A listing needs at least one photo.',
+    tooManyPhotos: 'A listing can have up to {{maxPhotos}} photos.',
+    priceTooLow: 'The price has to be at least {{minPrice}}.',
+    priceTooHigh: 'The price can be at most {{maxPrice}}.',
+    phone: '{{field}} contains a phone number: {{text}}',
+    email: '{{field}} contains an email address: {{text}}',
+    link: '{{field}} contains a link: {{text}}',
+    photoMissing: "Photo {{number}} didn't reach us. Remove it and add it again.",
+    photoUnreadable: "Photo {{number}} isn't an image that we can open. Replace it.",
+    photoTooLarge:
+      'Photo {{number}} is over {{maxMegabytes}} MB or {{maxSide}} pixels a side. Replace it.',
+    photoHasGps: 'Photo {{number}} reveals where it was taken. Remove it and add it again.',
+    moderator: 'A moderator wrote: {{text}}',
+  },
+  errors: {
+    unavailable:
+      "Listing a watch isn't available in this version of Mahog, because it has no photo storage.",
+    deleted: 'This listing was deleted. Start a new one.',
+    modelFixed:
+      "Brand and model can't change once a listing has been on sale. Start a new listing instead.",
+    tooManyListings: 'You can add up to {{max}} listings a day. Try again tomorrow.',
+    tooManyEdits: 'You can make up to {{max}} edits a day. Try again tomorrow.',
+    modelRequired: 'Enter the brand and the model.',
+    year: 'Enter a year from {{min}} to {{max}}.',
+    tooLong: {
+      brand: 'The brand can have up to {{max}} characters.',
+      model: 'The model can have up to {{max}} characters.',
+      reference: 'The reference can have up to {{max}} characters.',
+      description: 'The description can have up to {{max}} characters.',
+      stockNumber: 'The stock number can have up to {{max}} characters.',
+    },
+    status: {
+      pending: "This can't be done while the listing is under review.",
+      active: "This can't be done while the listing is on sale.",
+      paused: "This can't be done while the listing is paused.",
+      sold: 'This listing is already marked sold.',
+      rejected: 'This listing was rejected. Fix it first.',
+      removed: 'A moderator removed this listing.',
+    },
+  },
+};

@@ -4,7 +4,7 @@ import { type DeferredWrite, getCollection, readDocument } from './documents';
 import type { Server } from './server';
 
 /**
- * Checks `limit` for `userId` and throws if it is exceeded. Returns the write as a callback,
+ * Throws if `useCount` more uses by `userId` exceed `limit`. Returns the write as a callback,
  * because a transaction must finish its reads first.
  */
 export async function reserveQuota(
@@ -12,8 +12,9 @@ export async function reserveQuota(
   tx: Transaction,
   userId: string,
   limit: RateLimit,
+  useCount = 1,
 ): Promise<DeferredWrite> {
   const ref = getCollection<Quota>(server.db, `users/${userId}/quotas`).doc(limit.name);
-  const next = spend(await readDocument(ref, tx), limit, server.now());
+  const next = spend(await readDocument(ref, tx), limit, server.now(), useCount);
   return () => tx.set(ref, next);
 }
