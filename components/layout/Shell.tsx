@@ -16,7 +16,13 @@ import { WideHeader } from './WideHeader';
 type Destination = keyof Destinations;
 
 const FULL_SCREEN: Destination[] = ['Welcome', 'Sell', 'EditListing'];
-const WITHOUT_DOCK: Destination[] = [...FULL_SCREEN, 'Listing', 'Conversation', 'Promote'];
+const WITHOUT_DOCK: Destination[] = [
+  ...FULL_SCREEN,
+  'Listing',
+  'Conversation',
+  'Promote',
+  'ModerationCase',
+];
 const DARK_AT_TOP: Destination[] = ['Home', 'Welcome'];
 
 interface Props {

@@ -2,6 +2,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { Ref } from 'react';
 import { ScrollPreserver } from './ScrollPreserver';
+import { VirtualListCell } from './VirtualListCell';
 
 /** `FlashList` with the app's defaults. It keeps its scroll offset under another screen. */
 export function VirtualList<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
@@ -9,6 +10,7 @@ export function VirtualList<Item>(props: FlashListProps<Item> & { ref?: Ref<Flas
     <ScrollPreserver>
       <FlashList
         maintainVisibleContentPosition={{ disabled: true }}
+        CellRendererComponent={VirtualListCell}
         keyboardShouldPersistTaps="handled"
         {...props}
       />
