@@ -36,7 +36,7 @@ function Evidence({ estimate }: { estimate: Estimate<MarketComparable> }) {
   const t = useT();
   const [isExpanded, setIsExpanded] = useState(false);
   return (
-    <Stack gap="none">
+    <Stack gap="none" style={styles.evidence}>
       {estimate.thin && <Text variant="label">{t('pricing.fair.thin')}</Text>}
       <Text variant="small" color="secondary">
         {t('pricing.fair.basis', { evidence: describeEvidence(estimate, t) })}
@@ -74,7 +74,7 @@ export function FairPrice({ watch, priceIls }: Props) {
   const verdict = priceIls === null ? null : verdictFor(priceIls, estimate);
   if (result.status === 'loading') return <Skeleton height={226} borderRadius={radius.panel} />;
   return (
-    <Panel testID="fair-price" gap="ms" style={estimate && styles.withEvidence}>
+    <Panel testID="fair-price" gap="ms">
       <Row justify="space-between" wrap>
         <Text variant="lead">
           {t(estimate?.thin ? 'pricing.fair.roughTitle' : 'pricing.fair.title')}
@@ -97,4 +97,4 @@ export function FairPrice({ watch, priceIls }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ withEvidence: { paddingBottom: space.xs } });
+const styles = StyleSheet.create({ evidence: { marginBottom: -space.ms } });

@@ -6,7 +6,7 @@ import { getMidMonthDate } from '@/domain/pricing/monthlySeries';
 import type { IndexModel } from '@/domain/pricing/types';
 import { useFormat } from '@/hooks/language/useFormat';
 import { useT } from '@/hooks/language/useLanguage';
-import { useModelListings } from '@/hooks/pricing/useModelListings';
+import { useModelThumbnail } from '@/hooks/pricing/useModelThumbnail';
 import { openScreen } from '@/hooks/shell/navigation';
 import { Panel } from '../ui/Panel';
 import { Photo } from '../ui/Photo';
@@ -24,7 +24,7 @@ export const IndexRow = memo(function IndexRow({ model, currentMonth }: Props) {
   const t = useT();
   const format = useFormat();
   const { modelKey, latestQualifyingMonth: average, trend } = model;
-  const thumbUrl = useModelListings(modelKey).data?.[0]?.thumbUrl ?? null;
+  const thumbUrl = useModelThumbnail(model);
   const isAverageCurrent = average?.month === currentMonth;
   return (
     <Tappable

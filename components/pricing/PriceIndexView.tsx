@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '@/constants/metrics';
@@ -15,6 +14,7 @@ import { SkeletonRows } from '../ui/Skeleton';
 import { Stack } from '../ui/Stack';
 import { StateCard } from '../ui/StateCard';
 import { Text } from '../ui/Text';
+import { VirtualList } from '../ui/VirtualList';
 import { IndexRow } from './IndexRow';
 import { ModelSearchField } from './ModelSearchField';
 
@@ -60,7 +60,7 @@ export function PriceIndexView() {
         empty={<EmptyIndex isSearching={isSearching} />}
       >
         {(data) => (
-          <FlashList
+          <VirtualList
             data={data}
             keyExtractor={({ modelKey }) => modelKey}
             renderItem={({ item }) => (
@@ -79,9 +79,7 @@ export function PriceIndexView() {
             }
             ListHeaderComponentStyle={styles.header}
             contentContainerStyle={styles.list}
-            maintainVisibleContentPosition={{ disabled: true }}
             showsVerticalScrollIndicator={false}
-            keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
             onEndReached={loadMore}
           />

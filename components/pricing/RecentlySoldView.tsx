@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
 import { space } from '@/constants/metrics';
 import { splitIntoChunks } from '@/domain/lists/splitIntoChunks';
@@ -12,6 +11,7 @@ import { Screen } from '../layout/Screen';
 import { AsyncContent } from '../ui/AsyncContent';
 import { StateCard } from '../ui/StateCard';
 import { Text } from '../ui/Text';
+import { VirtualList } from '../ui/VirtualList';
 
 export function RecentlySoldView() {
   const t = useT();
@@ -33,7 +33,7 @@ export function RecentlySoldView() {
         }
       >
         {(data) => (
-          <FlashList
+          <VirtualList
             testID="recently-sold"
             data={splitIntoChunks(data, columnCount)}
             renderItem={({ item }) => <CardRow listings={item} columns={columnCount} />}
@@ -44,7 +44,6 @@ export function RecentlySoldView() {
             }
             ListHeaderComponentStyle={styles.header}
             contentContainerStyle={styles.list}
-            maintainVisibleContentPosition={{ disabled: true }}
             showsVerticalScrollIndicator={false}
             onEndReached={loadMore}
             onEndReachedThreshold={1}

@@ -34,6 +34,8 @@ function generateModelSales(key: string, watches: DemoWatch[], now: Date): SaleI
   const random = chance(key);
   const annualChange = random.between(-0.14, 0.2);
   const monthlyWatches = selectMonthlyWatches(watches);
+  // The order within a month biases the 30-day trend, so it differs between models.
+  if (annualChange > 0) monthlyWatches.reverse();
   const isLeadingModel = watches.length > 2;
 
   return groupAgesByMonth(now).flatMap((ages) => {

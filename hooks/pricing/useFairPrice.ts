@@ -7,6 +7,7 @@ import {
   findComparableListings,
   type MarketComparable,
 } from '@/domain/pricing/marketComparables';
+import { roundRange } from '@/domain/pricing/roundRange';
 import type { WatchAttributes } from '@/domain/sales/types';
 import { HOUR } from '@/domain/time/durations';
 import { modelKey } from '@/domain/watches/modelKey';
@@ -54,5 +55,5 @@ export function useFairPrice(
 
   if (sales.status !== 'ready') return sales;
   if (catalogue.status !== 'ready') return catalogue;
-  return { status: 'ready', data: estimate };
+  return { status: 'ready', data: estimate && roundRange(estimate) };
 }
