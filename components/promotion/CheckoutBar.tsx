@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+import { maxWidth } from '@/constants/metrics';
 import { hasErrorCode } from '@/domain/errors/AppError';
 import { leftToRight } from '@/domain/language/bidi';
 import type { Listing } from '@/domain/listings/types';
@@ -6,6 +8,7 @@ import { useFormat } from '@/hooks/language/useFormat';
 import { useT } from '@/hooks/language/useLanguage';
 import type { Checkout } from '@/hooks/promotion/useCheckout';
 import type { TierOption } from '@/hooks/promotion/useTierOptions';
+import { useLayout } from '@/hooks/theme/useLayout';
 import { Button } from '../ui/Button';
 import { Notice, OfflineNotice } from '../ui/Notice';
 import { Text } from '../ui/Text';
@@ -33,6 +36,7 @@ export function CheckoutBar({ listing, option, checkout }: Props) {
   const t = useT();
   const format = useFormat();
   const isOnline = useOnline();
+  const { wide } = useLayout();
   const { error } = checkout;
   const paymentState = getPaymentState(option, listing.id);
   const { button, notice } = MESSAGES_BY_PAYMENT_STATE[paymentState];
@@ -48,9 +52,11 @@ export function CheckoutBar({ listing, option, checkout }: Props) {
         <Notice
           tone={hasErrorCode(error, 'promotion.errors.cancelled') ? 'neutral' : 'error'}
           message={t(error.code, error.values)}
-        />
+        >
+          {notice && <Text variant="small">{t(notice, values)}</Text>}
+        </Notice>
       )}
-      {notice && (
+      {!error && notice && (
         <Notice
           tone={paymentState === 'paid' ? 'success' : 'warning'}
           message={t(notice, values)}
@@ -67,8 +73,11 @@ export function CheckoutBar({ listing, option, checkout }: Props) {
         label={t(button, values)}
         busy={checkout.busy}
         disabled={!isOnline || paymentState === 'pendingElsewhere'}
+        style={wide && styles.wideButton}
         onPress={() => checkout.run(listing, option)}
       />
     </>
   );
 }
+
+const styles = StyleSheet.create({ wideButton: { alignSelf: 'center', width: maxWidth.dialog } });

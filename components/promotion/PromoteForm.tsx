@@ -8,7 +8,7 @@ import { useTierOptions } from '@/hooks/promotion/useTierOptions';
 import { useLayout } from '@/hooks/theme/useLayout';
 import { Screen } from '../layout/Screen';
 import { Heading } from '../ui/Heading';
-import { Stack } from '../ui/Stack';
+import { Row, Stack } from '../ui/Stack';
 import { CheckoutBar } from './CheckoutBar';
 import { PromotionPreview } from './PromotionPreview';
 import { PromotionTerms } from './PromotionTerms';
@@ -42,19 +42,29 @@ export function PromoteForm({ listing, prices, checkout }: Props) {
   return (
     <Screen
       title={t('promotion.title')}
+      width="content"
       footer={
         selectedOption && (
           <CheckoutBar listing={listing} option={selectedOption} checkout={checkout} />
         )
       }
     >
-      {selectedOption && (
-        <PromotionPreview
-          listing={listing}
-          option={selectedOption}
-          currentPosition={currentPosition}
-        />
-      )}
+      <Row gap="xl">
+        <Stack fill>
+          {selectedOption && (
+            <PromotionPreview
+              listing={listing}
+              option={selectedOption}
+              currentPosition={currentPosition}
+            />
+          )}
+        </Stack>
+        {wide && (
+          <Stack fill>
+            <PromotionTerms />
+          </Stack>
+        )}
+      </Row>
       <Stack>
         <Heading variant="lead" title={t('promotion.packages')} />
         <Stack
@@ -73,7 +83,7 @@ export function PromoteForm({ listing, prices, checkout }: Props) {
           ))}
         </Stack>
       </Stack>
-      <PromotionTerms />
+      {!wide && <PromotionTerms />}
     </Screen>
   );
 }

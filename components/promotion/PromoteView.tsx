@@ -25,7 +25,11 @@ export function PromoteView({ listingId, userId }: { listingId: string; userId: 
   const listing = useListing(listingId);
   const prices = useTierPrices();
   const checkout = useCheckout();
-  const renderState = (state: ReactNode) => <Screen title={t('promotion.title')}>{state}</Screen>;
+  const renderState = (state: ReactNode) => (
+    <Screen title={t('promotion.title')} width="content">
+      {state}
+    </Screen>
+  );
 
   if (!isBillingAvailable() || prices.data?.length === 0) return renderState(<UnavailableState />);
   if (checkout.grant) return renderState(<GrantedState grant={checkout.grant} />);

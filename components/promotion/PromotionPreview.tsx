@@ -29,7 +29,7 @@ export function PromotionPreview({ listing, option, currentPosition }: Props) {
       </Stack>
       <Stack gap="sm" fill>
         <Heading eyebrow={t('promotion.preview.eyebrow')} title={title} />
-        {currentPosition !== null && (
+        {currentPosition !== null && currentPosition !== homePosition && (
           <Text>{t('promotion.preview.currentPosition', { position: currentPosition })}</Text>
         )}
         <PromotionStatus listing={listing} />

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
 import { space } from '@/constants/metrics';
 import type { User } from '@/domain/account/types';
@@ -14,6 +13,7 @@ import { AsyncContent } from '../ui/AsyncContent';
 import { Button } from '../ui/Button';
 import { Heading } from '../ui/Heading';
 import { Row, Stack } from '../ui/Stack';
+import { VirtualList } from '../ui/VirtualList';
 import { SellerProfile } from './SellerProfile';
 import { BlockedState, NoListingsState } from './SellerStates';
 
@@ -63,13 +63,12 @@ export function SellerPage({ seller }: { seller: User }) {
     </AsyncContent>
   );
   return (
-    <FlashList
+    <VirtualList
       testID="seller-listings"
       data={rows}
       renderItem={({ item }) => <CardRow listings={item} columns={columnCount} />}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
-      maintainVisibleContentPosition={{ disabled: true }}
       showsVerticalScrollIndicator={false}
     />
   );

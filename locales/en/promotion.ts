@@ -5,7 +5,7 @@ export const promotion = {
     eyebrow: 'Preview',
     position: 'No. {{position}} on Home',
     promoted: 'Promoted on Home',
-    currentPosition: 'It is No. {{position}} now.',
+    currentPosition: 'Up from No. {{position}}',
     note: 'Positions move as other watches are listed and promoted.',
   },
   features: {
@@ -26,14 +26,14 @@ export const promotion = {
     changes:
       "Buying the same package again adds its days. A higher one starts at once and replaces the current one. A lower one can't be bought until the current one ends.",
     clock:
-      'Only an Active listing can be promoted. The days keep counting while it is paused, and stay with it if it is sold.',
+      "Only an Active listing can be promoted. The days keep counting while it is paused, and don't move to another listing if it sells.",
     payment: "You pay once, through your app store. It doesn't renew.",
   },
   effect: {
-    start: '{{tier}} starts now and runs until {{date}}.',
-    extend: '{{tier}} is extended until {{date}}.',
+    start: 'Runs from now until {{date}}, even while paused.',
+    extend: 'Extends {{tier}} until {{date}}, even while paused.',
     upgrade:
-      "{{tier}} starts now and runs until {{date}}. The current package's time isn't carried over.",
+      "Runs from now until {{date}}, even while paused. The current package's time isn't carried over.",
   },
   buy: 'Buy {{tier}} for {{price}}',
   usePaid: 'Use your paid {{tier}}',

@@ -3,7 +3,7 @@ export const sellers = {
   ownTitle: 'Your seller page',
   emailConfirmed: 'Email confirmed',
   activeCount: 'For sale',
-  saleCount: 'Reported sales',
+  saleCount: 'Sold',
   watches: 'Watches for sale',
   editProfile: 'Edit profile',
   emptyTitle: 'No watches for sale right now',

@@ -7,7 +7,7 @@ export const promotion: Hebrew<'promotion'> = {
     eyebrow: 'תצוגה מקדימה',
     position: 'מקום {{position}} בדף הבית',
     promoted: 'קידום בדף הבית',
-    currentPosition: 'כרגע המודעה במקום {{position}}.',
+    currentPosition: 'עלייה ממקום {{position}}',
     note: 'המיקום משתנה כששעונים אחרים מתפרסמים ומקודמים.',
   },
   features: {
@@ -32,9 +32,9 @@ export const promotion: Hebrew<'promotion'> = {
     payment: 'התשלום חד־פעמי, דרך חנות האפליקציות, ואינו מתחדש.',
   },
   effect: {
-    start: 'חבילת {{tier}} תתחיל עכשיו ותימשך עד {{date}}.',
-    extend: 'חבילת {{tier}} תוארך עד {{date}}.',
-    upgrade: 'חבילת {{tier}} תתחיל עכשיו ותימשך עד {{date}}. יתרת החבילה הנוכחית לא נשמרת.',
+    start: 'מעכשיו ועד {{date}}, גם אם המודעה תושהה.',
+    extend: 'חבילת {{tier}} תוארך עד {{date}}, גם אם המודעה תושהה.',
+    upgrade: 'מעכשיו ועד {{date}}, גם אם המודעה תושהה. יתרת החבילה הנוכחית לא נשמרת.',
   },
   buy: 'רכישת חבילת {{tier}} ב־{{price}}',
   usePaid: 'הפעלת חבילת {{tier}} ששולמה',

@@ -5,7 +5,7 @@ export const sellers: Hebrew<'sellers'> = {
   ownTitle: 'הפרופיל שלך',
   emailConfirmed: 'האימייל אושר',
   activeCount: 'למכירה',
-  saleCount: 'מכירות שדווחו',
+  saleCount: 'נמכרו',
   watches: 'שעונים למכירה',
   editProfile: 'עריכת הפרופיל',
   emptyTitle: 'אין כרגע שעונים למכירה',
