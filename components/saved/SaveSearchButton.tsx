@@ -36,7 +36,7 @@ export function SaveSearchButton({ criteria, prominent }: Props) {
           onSubmit={() => save.run(draft)}
           onClose={closeSheet}
         >
-          <CriteriaPills criteria={draft.criteria} />
+          <CriteriaPills criteria={draft} />
           <Toggle
             label={t('saved.notify')}
             detail={t('saved.notifyDetail')}

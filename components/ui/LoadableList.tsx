@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/metrics';
 import type { Loadable } from '@/hooks/core/useSubscription';
 import { AsyncContent } from './AsyncContent';
 import { SkeletonRows } from './Skeleton';
+import { VirtualList } from './VirtualList';
 
 interface Props<Item> {
   items: Loadable<Item[]>;
@@ -26,7 +26,7 @@ export function LoadableList<Item>({
   onEndReached,
 }: Props<Item>) {
   return (
-    <FlashList
+    <VirtualList
       data={items.data}
       keyExtractor={getKey}
       renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
@@ -37,8 +37,6 @@ export function LoadableList<Item>({
       }
       ListFooterComponent={items.data?.length ? footer : null}
       contentContainerStyle={styles.content}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
       onEndReached={onEndReached}
     />
   );

@@ -1,24 +1,18 @@
-import { existsSync, readFileSync } from 'node:fs';
-import { appendFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Push, ServerPushService } from '@/domain/alerts/PushService';
+import { openJsonLog } from '../server/openJsonLog';
 import type { StackConfig } from '../stack/stackConfig';
 
-type LoggedPush = Push & { userId: string };
-
-const getLogPath = (stackConfig: StackConfig) => join(stackConfig.dataDir, 'pushes.jsonl');
+const openPushLog = ({ dataDir }: StackConfig) =>
+  openJsonLog<Push & { userId: string }>(join(dataDir, 'pushes.jsonl'));
 
 export const createPushSender = (stackConfig: StackConfig): ServerPushService => ({
-  send: (userId, title, body, data) =>
-    appendFile(getLogPath(stackConfig), `${JSON.stringify({ userId, title, body, data })}\n`),
+  send: async (userId, title, body, data) =>
+    openPushLog(stackConfig).appendEntry({ userId, title, body, data }),
 });
 
 /** Returns the pushes sent to all users, oldest first. */
-export function readPushLog(stackConfig: StackConfig): LoggedPush[] {
-  if (!existsSync(getLogPath(stackConfig))) return [];
-  const lines = readFileSync(getLogPath(stackConfig), 'utf8').split('\n').slice(0, -1);
-  return lines.map((line) => JSON.parse(line));
-}
+export const readPushLog = (stackConfig: StackConfig) => openPushLog(stackConfig).readEntries();
 
 /** Returns the pushes sent to `userId`, oldest first. */
 export const readPushes = (stackConfig: StackConfig, userId: string): Push[] =>

@@ -1,4 +1,5 @@
 import type { Translate } from '@/locales/types';
+import { getConversationPath } from '../chat/conversation';
 import { isolate, leftToRight } from '../language/bidi';
 import { listingTitle } from '../listings/title';
 import type { ListingSummary } from '../listings/types';
@@ -48,7 +49,7 @@ function buildSearchPath(search: AlertSubjects['search']): string {
 }
 
 function buildPath(content: AlertContent, { search }: AlertSubjects): string {
-  if (content.kind === 'offer') return `/inbox/${content.conversationId}`;
+  if (content.kind === 'offer') return getConversationPath(content.conversationId);
   const listingId = getAlertListingId(content);
   if (listingId) return `/listing/${listingId}`;
   if (content.kind === 'searchMatches') return buildSearchPath(search);

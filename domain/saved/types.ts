@@ -32,4 +32,7 @@ export interface SavedSearch extends SearchCriteria {
   lastNotifiedAt: Date | null;
 }
 
+/** The fields of a `SavedSearch` that the client chooses. */
+export type SavedSearchInput = Omit<SavedSearch, 'createdAt' | 'lastNotifiedAt'>;
+
 export type SavedSearchSettings = Pick<SavedSearch, 'name' | 'notify'>;

@@ -1,6 +1,7 @@
 import { applyWatchChanges } from '@/domain/saved/applyWatchChanges';
 import type { SavedWatchInput } from '@/domain/saved/types';
 import { useBlockedIds } from '../blocks/useBlockedIds';
+import { useCatalogue } from '../catalogue/useCatalogue';
 import type { Loadable } from '../core/useSubscription';
 import { type ListingWithStatus, useListingLookup } from './useListingLookup';
 import { useSavedStore } from './useSavedStore';
@@ -15,11 +16,13 @@ export interface SavedWatchItem {
 export function useSavedWatches(): Loadable<SavedWatchItem[]> {
   const confirmedWatches = useSavedStore((state) => state.watches);
   const changes = useSavedStore((state) => state.watchChanges);
+  const isCatalogueLoading = useCatalogue().status === 'loading';
   const blockedIds = useBlockedIds();
   const watches = applyWatchChanges(confirmedWatches.data ?? [], changes);
   const findListing = useListingLookup(watches.map(({ listingId }) => listingId));
 
   if (confirmedWatches.status !== 'ready') return confirmedWatches;
+  if (isCatalogueLoading) return { status: 'loading' };
   const items = watches
     .map((watch) => ({ watch, listing: findListing(watch.listingId) }))
     .filter(({ listing }) => !listing || !blockedIds.has(listing.sellerId));

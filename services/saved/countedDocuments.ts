@@ -2,6 +2,7 @@ import {
   doc,
   type DocumentData,
   type Firestore,
+  getDocFromServer,
   increment,
   serverTimestamp,
   type WriteBatch,
@@ -9,8 +10,8 @@ import {
 } from 'firebase/firestore';
 import { AppError } from '@/domain/errors/AppError';
 import { SAVED_LIMITS } from '@/domain/saved/limits';
-import { readDocument } from '../firebase/documents';
 import { rethrowFirebaseError } from '../firebase/mapFirebaseError';
+import { waitForWrite } from '../firebase/waitForWrite';
 
 const QUOTAS = {
   savedWatches: { max: SAVED_LIMITS.watchCount, errorCode: 'saved.errors.watchLimit' },
@@ -40,18 +41,23 @@ export async function createCountedDocument(
 ): Promise<void> {
   const ref = doc(db, target.collectionName, target.id);
   const [existing, quota] = await Promise.all([
-    readDocument(ref),
-    readDocument<{ count: number }>(getQuotaRef(db, target)),
-  ]);
-  if (existing) return;
+    getDocFromServer(ref),
+    getDocFromServer(getQuotaRef(db, target)),
+  ]).catch(rethrowFirebaseError);
+  if (existing.exists()) return;
   const { max, errorCode } = QUOTAS[target.collectionName];
-  if (quota && quota.count >= max) throw new AppError(errorCode, { max });
-  await createQuotaBatch(db, target, 1).set(ref, data).commit().catch(rethrowFirebaseError);
+  if (quota.exists() && quota.get('count') >= max) throw new AppError(errorCode, { max });
+  await waitForWrite(createQuotaBatch(db, target, 1).set(ref, data).commit()).catch(
+    rethrowFirebaseError,
+  );
 }
 
 /** Does nothing if `target` does not exist. */
 export async function deleteCountedDocument(db: Firestore, target: CountedDocument): Promise<void> {
   const ref = doc(db, target.collectionName, target.id);
-  if (!(await readDocument(ref))) return;
-  await createQuotaBatch(db, target, -1).delete(ref).commit().catch(rethrowFirebaseError);
+  const existing = await getDocFromServer(ref).catch(rethrowFirebaseError);
+  if (!existing.exists()) return;
+  await waitForWrite(createQuotaBatch(db, target, -1).delete(ref).commit()).catch(
+    rethrowFirebaseError,
+  );
 }

@@ -14,16 +14,17 @@ import type { Listing } from '@/domain/listings/types';
 import { SAVED_LIMITS } from '@/domain/saved/limits';
 import type {
   SavedSearch,
+  SavedSearchInput,
   SavedSearchSettings,
   SavedWatch,
   SavedWatchInput,
 } from '@/domain/saved/types';
-import type { SearchCriteria } from '@/domain/search/criteria';
 import { createPairId } from '@/domain/storage/ids';
 import type { Observer } from '@/types/Observer';
 import type { Backend } from '../firebase/connectBackend';
 import { readDocument, watchQuery } from '../firebase/documents';
 import { rethrowFirebaseError } from '../firebase/mapFirebaseError';
+import { waitForWrite } from '../firebase/waitForWrite';
 import { createCountedDocument, deleteCountedDocument } from './countedDocuments';
 
 export function createSavedService({ db }: Pick<Backend, 'db'>) {
@@ -64,15 +65,14 @@ export function createSavedService({ db }: Pick<Backend, 'db'>) {
       return deleteCountedDocument(db, { collectionName: 'savedWatches', id, userId });
     },
 
-    /** Idempotent per `requestId`. */
-    saveSearch(userId: string, requestId: string, search: SearchCriteria & SavedSearchSettings) {
-      const id = createPairId(userId, requestId);
+    /** Idempotent per `id`. */
+    saveSearch({ id, userId, ...search }: SavedSearchInput) {
       const data = { ...search, userId, createdAt: serverTimestamp(), lastNotifiedAt: null };
       return createCountedDocument(db, { collectionName: 'savedSearches', id, userId }, data);
     },
 
     updateSearch: (id: string, changes: Partial<SavedSearchSettings>) =>
-      updateDoc(doc(db, 'savedSearches', id), changes).catch(rethrowFirebaseError),
+      waitForWrite(updateDoc(doc(db, 'savedSearches', id), changes)).catch(rethrowFirebaseError),
 
     deleteSearch: ({ id, userId }: Pick<SavedSearch, 'id' | 'userId'>) =>
       deleteCountedDocument(db, { collectionName: 'savedSearches', id, userId }),

@@ -1,5 +1,6 @@
+import type { Firestore } from 'firebase-admin/firestore';
 import { isNewMatch, type ListingCheckpoint } from '@/domain/alerts/isNewMatch';
-import type { Listing } from '@/domain/listings/types';
+import type { Listing, ListingSummary } from '@/domain/listings/types';
 import type { SavedSearch } from '@/domain/saved/types';
 import { listingKeys } from '@/domain/search/alertKeys';
 import { createPairId } from '@/domain/storage/ids';
@@ -9,6 +10,12 @@ import { getSavedSearchesCollection } from '../saved/collections';
 import { getSearchMatchesCollection } from './collections';
 import { processDocuments } from './processDocuments';
 import { getNextAlertTime, sendPendingMatches } from './sendPendingMatches';
+
+/** Selects a superset of the saved searches that match `listing`. */
+export const buildCandidateQuery = (db: Firestore, listing: ListingSummary) =>
+  getSavedSearchesCollection(db)
+    .where('notify', '==', true)
+    .where('alertKeys', 'array-contains-any', listingKeys(listing));
 
 /** Queues the match once, and sends it immediately unless `search` has alerted recently. */
 export async function enqueueMatch(server: Server, search: SavedSearch, listingId: string) {
@@ -29,10 +36,7 @@ export function alertSearchMatches(
   listing: Listing,
   checkpoint: ListingCheckpoint | null,
 ): Promise<void> {
-  const candidates = getSavedSearchesCollection(server.db)
-    .where('notify', '==', true)
-    .where('alertKeys', 'array-contains-any', listingKeys(listing));
-  return processDocuments(candidates, async (search) => {
+  return processDocuments(buildCandidateQuery(server.db, listing), async (search) => {
     if (isNewMatch(search, listing, checkpoint)) await enqueueMatch(server, search, listing.id);
   });
 }

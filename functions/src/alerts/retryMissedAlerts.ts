@@ -1,12 +1,13 @@
 import type { CollectionReference } from 'firebase-admin/firestore';
 import { after, MINUTE } from '@/domain/time/durations';
 import type { Job } from '../core/area';
-import { paginateQuery, readDocument } from '../core/documents';
+import { readDocument } from '../core/documents';
 import type { Server } from '../core/server';
 import { getListingsCollection } from '../listings/collections';
 import { getSavedSearchesCollection } from '../saved/collections';
 import { getAlertCursorsCollection } from './collections';
 import { indexSearch } from './indexSavedSearch';
+import { processDocuments } from './processDocuments';
 import { processListingChange } from './processListingChange';
 
 /** A write can commit later than the timestamp that it stores. */
@@ -22,9 +23,11 @@ async function processSinceCursor<T>(
   const processedUntil = after(server.now(), -CURSOR_OVERLAP_MS);
   const cursorRef = getAlertCursorsCollection(server.db).doc(collection.id);
   const since = (await readDocument(cursorRef))?.processedUntil ?? new Date(0);
-  for await (const page of paginateQuery(collection.where(timeField, '>=', since))) {
-    for (const document of page) await processDocument(server, document);
-  }
+  const changedDocuments = collection.where(timeField, '>=', since);
+  // Concurrent listings would contend for the saved searches that they all match.
+  await processDocuments(changedDocuments, (document) => processDocument(server, document), {
+    concurrency: 1,
+  });
   await cursorRef.set({ processedUntil });
 }
 
@@ -33,7 +36,15 @@ export const retryMissedAlerts: Job = {
   schedule: 'every 5 minutes',
   async run(server) {
     const { db } = server;
-    await processSinceCursor(server, getSavedSearchesCollection(db), 'createdAt', indexSearch);
-    await processSinceCursor(server, getListingsCollection(db), 'updatedAt', processListingChange);
+    try {
+      await processSinceCursor(server, getSavedSearchesCollection(db), 'createdAt', indexSearch);
+    } finally {
+      await processSinceCursor(
+        server,
+        getListingsCollection(db),
+        'updatedAt',
+        processListingChange,
+      );
+    }
   },
 };
