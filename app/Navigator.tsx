@@ -5,16 +5,15 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { createURL } from 'expo-linking';
 import { type ReactElement, useMemo, useState } from 'react';
 import { ErrorBoundary } from '@/components/layout/ErrorBoundary';
 import { Shell } from '@/components/layout/Shell';
 import { PATHS } from '@/constants/paths';
-import { getServices } from '@/hooks/core/services';
 import { useRightToLeft, useT } from '@/hooks/language/useLanguage';
 import { navigationRef } from '@/hooks/shell/navigation';
 import { useColors } from '@/hooks/theme/useColors';
 import type { Destinations, Routes, TabRoutes } from '@/types/navigation';
+import { createLinking } from './createLinking';
 import { HomeScreen } from './home/HomeScreen';
 import { LazyScreen } from './LazyScreen';
 
@@ -78,10 +77,7 @@ export function Navigator() {
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }),
     [page],
   );
-  const [linking] = useState(() => {
-    const { webUrl, firebase } = getServices().config;
-    return { prefixes: [createURL('/'), webUrl, `https://${firebase.authDomain}`], config: PATHS };
-  });
+  const [linking] = useState(createLinking);
 
   return (
     <NavigationContainer

@@ -1,5 +1,4 @@
-import { useLinkingURL } from 'expo-linking';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { parseEmail } from '@/domain/account/credentials';
 import { linkEmailEntry } from '@/domain/account/storageEntries';
 import {
@@ -12,9 +11,9 @@ import {
 } from '@/domain/account/welcomeForm';
 import { toAppError } from '@/domain/errors/toAppError';
 import type { Language } from '@/domain/language/languages';
-import { subscribeWhenLoaded } from '../core/subscribeWhenLoaded';
 import { loadLazyServices, type LazyServices, getServices } from '../core/services';
 import { useAction } from '../core/useAction';
+import { useSignInLink } from '../core/useSignInLink';
 import { useLanguage } from '../language/useLanguage';
 import { goBack } from '../shell/navigation';
 import { useSession } from './useSession';
@@ -58,13 +57,9 @@ async function submitStep(
   }
 }
 
-/** Sign-in links are single-use, but native keeps reporting the launch URL. */
-let handledLink: string | null = null;
-
 export function useWelcome() {
   const session = useSession();
   const language = useLanguage();
-  const url = useLinkingURL();
   const [selectedStep, setStep] = useState<WelcomeStep>('signIn');
   const [form, setForm] = useState(EMPTY_FORM);
   const [showErrors, setShowErrors] = useState(false);
@@ -75,11 +70,10 @@ export function useWelcome() {
     setShowErrors(false);
   });
 
-  const unnamed = session.status === 'signedOut' && session.needsProfile;
-  const step = unnamed && (selectedStep !== 'signUp' || action.error) ? 'name' : selectedStep;
+  const needsProfile = session.status === 'signedOut' && session.needsProfile;
+  const step = needsProfile && (selectedStep !== 'signUp' || action.error) ? 'name' : selectedStep;
 
-  const openLink = useEffectEvent(async (link: string) => {
-    handledLink = link;
+  useSignInLink(async (link) => {
     const values = {
       ...form,
       link,
@@ -89,13 +83,6 @@ export function useWelcome() {
     setStep('linkOpened');
     if (values.email) await action.run('linkOpened', values);
   });
-  useEffect(
-    () =>
-      subscribeWhenLoaded(({ account }) => {
-        if (url && url !== handledLink && account.isSignInLink(url)) void openLink(url);
-      }),
-    [url],
-  );
 
   useEffect(() => session.user && resumePendingAction(session.user), [session.user]);
   useEffect(() => clearPendingAction, []);
@@ -119,7 +106,7 @@ export function useWelcome() {
         void action.run(step, form);
     },
     close() {
-      if (unnamed) loadLazyServices().then(({ account }) => account.signOut(), toAppError);
+      if (needsProfile) loadLazyServices().then(({ account }) => account.signOut(), toAppError);
       goBack();
     },
   };
