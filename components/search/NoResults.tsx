@@ -38,6 +38,7 @@ export function NoResults({ criteria, relaxation, onRemovePart }: Props) {
           watches,
         }),
         action: {
+          variant: 'outlined' as const,
           label: t('search.showResults', { watches }),
           onPress: () => onRemovePart(relaxation.drop),
         },

@@ -1,10 +1,10 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useEffect, useMemo, useRef } from 'react';
 import { Keyboard } from 'react-native';
 import type { ListingSummary } from '@/domain/listings/types';
 import { splitIntoChunks } from '@/domain/lists/splitIntoChunks';
 import { CardRow } from '../cards/CardRow';
-import { ScrollPreserver } from '../ui/ScrollPreserver';
+import { VirtualList } from '../ui/VirtualList';
 
 /** Off-screen rows also re-render on each keystroke, so this is below the default of 250. */
 const DRAW_DISTANCE = 120;
@@ -31,20 +31,16 @@ export function ResultList({ listings, columnCount, searchKey, emptyState, onEnd
   }, [searchKey]);
 
   return (
-    <ScrollPreserver>
-      <FlashList
-        ref={listRef}
-        testID="search-results"
-        data={rows}
-        renderItem={renderRow}
-        drawDistance={DRAW_DISTANCE}
-        ListEmptyComponent={emptyState}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        onScrollBeginDrag={Keyboard.dismiss}
-        onEndReached={onEndReached}
-        onEndReachedThreshold={1.5}
-      />
-    </ScrollPreserver>
+    <VirtualList
+      ref={listRef}
+      testID="search-results"
+      data={rows}
+      renderItem={renderRow}
+      drawDistance={DRAW_DISTANCE}
+      ListEmptyComponent={emptyState}
+      onScrollBeginDrag={Keyboard.dismiss}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={1.5}
+    />
   );
 }

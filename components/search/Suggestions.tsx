@@ -1,7 +1,7 @@
 import { type Ref, useImperativeHandle, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { shadows } from '@/constants/effects';
-import { radius, space } from '@/constants/metrics';
+import { maxWidth, radius, space } from '@/constants/metrics';
 import { NO_FILTERS, type SearchFilters } from '@/domain/search/criteria';
 import { useT } from '@/hooks/language/useLanguage';
 import { useRecentSearches } from '@/hooks/search/useRecentSearches';
@@ -46,7 +46,8 @@ export function Suggestions({
   ref,
 }: SuggestionsProps) {
   const t = useT();
-  const maxRowCount = useLayout().height < SHORT_WINDOW_HEIGHT ? SHORT_WINDOW_ROW_COUNT : Infinity;
+  const { height, contentWidth } = useLayout();
+  const maxRowCount = height < SHORT_WINDOW_HEIGHT ? SHORT_WINDOW_ROW_COUNT : Infinity;
   const suggestions = useSuggestions(query, filters).slice(0, maxRowCount);
   const { recentQueries, removeRecentQuery } = useRecentSearches();
   const [highlight, setHighlight] = useState({ query, index: -1 });
@@ -79,7 +80,7 @@ export function Suggestions({
       aria-label={title}
       padding="sm"
       gap="none"
-      style={styles.panel}
+      style={[styles.panel, { minWidth: Math.min(contentWidth, maxWidth.dialog) }]}
     >
       {isBlank && (
         <Text variant="eyebrow" color="secondary" style={styles.title}>
@@ -98,7 +99,7 @@ export function Suggestions({
           ))
         : suggestions.map((suggestion, index) => (
             <SuggestionRow
-              key={suggestion.query}
+              key={index}
               suggestion={suggestion}
               isHighlighted={index === highlightedIndex}
               onSelect={onSelect}
@@ -116,7 +117,6 @@ const styles = StyleSheet.create({
     top: '100%',
     start: 0,
     width: '100%',
-    minWidth: 288,
     marginTop: space.sm,
     borderRadius: radius.card,
     boxShadow: shadows.floating,

@@ -45,7 +45,7 @@ export const search: Hebrew<'search'> = {
   sortedBy: '{{sort}}, שינוי המיון',
   sorts: {
     relevance: 'רלוונטיות',
-    newest: 'החדשים ביותר',
+    newest: 'הכי חדש',
     priceAsc: 'מהזול ליקר',
     priceDesc: 'מהיקר לזול',
   },

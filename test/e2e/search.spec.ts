@@ -1,17 +1,20 @@
+import { generateId } from '@/dev/seed/generateId';
 import { updateListing } from '@/dev/seed/updateListing';
+import { writeListing } from '@/functions/src/listings/writeListing';
 import { expect, generateReference, test } from '../support/browser';
 
 /** Creates one listing per entry of `overridesList`, all with the same unique reference. */
 async function createListings(backend, overridesList) {
-  const seller = await backend.createUser();
+  const [firstOverrides, ...otherOverrides] = overridesList;
   const reference = generateReference();
-  const photoUrls = [await backend.uploadPhoto(seller)];
-  const listings = await Promise.all(
-    overridesList.map((overrides) =>
-      backend.createListing(seller, { reference, photoUrls, ...overrides }),
-    ),
-  );
-  return { reference, listings };
+  const seller = await backend.createUser();
+  const firstListing = await backend.createListing(seller, { reference, ...firstOverrides });
+  // One transaction, because dozens of concurrent ones time out on the emulator's locks.
+  await backend.db.runTransaction(async (tx) => {
+    for (const overrides of otherOverrides)
+      writeListing(backend.server, tx, null, { ...firstListing, ...overrides, id: generateId() });
+  });
+  return { reference, firstListing };
 }
 
 const expectResultCount = (page, expected) =>
@@ -130,17 +133,17 @@ test('Back restores the scroll position beyond the first page', async ({ backend
 });
 
 test('a price change reaches an open search', async ({ backend, openPage }) => {
-  const { reference, listings } = await createListings(backend, [{}]);
+  const { reference, firstListing } = await createListings(backend, [{}]);
   const page = await openPage(null, `/search?q=${reference}`);
   await expectResultCount(page, '1 watch');
-  await updateListing(backend.server, listings[0].id, { priceIls: 41_000 });
+  await updateListing(backend.server, firstListing.id, { priceIls: 41_000 });
   await expect(page.getByTestId('listing-card')).toContainText('₪41,000');
 });
 
 test('a paused listing leaves an open search', async ({ backend, openPage }) => {
-  const { reference, listings } = await createListings(backend, [{}]);
+  const { reference, firstListing } = await createListings(backend, [{}]);
   const page = await openPage(null, `/search?q=${reference}`);
   await expectResultCount(page, '1 watch');
-  await updateListing(backend.server, listings[0].id, { status: 'paused' });
+  await updateListing(backend.server, firstListing.id, { status: 'paused' });
   await expect(page.getByTestId('listing-card')).toHaveCount(0);
 });
