@@ -1,15 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { space } from '@/constants/metrics';
 import { groupReportsByCase } from '@/domain/moderation/cases';
 import { useT } from '@/hooks/language/useLanguage';
 import { useDecisionForm } from '@/hooks/moderation/useDecisionForm';
 import { useModerationLog, useQueue } from '@/hooks/moderation/useModerationLists';
 import { openScreen } from '@/hooks/shell/navigation';
 import { Screen } from '../layout/Screen';
-import { AsyncContent } from '../ui/AsyncContent';
-import { SkeletonRows } from '../ui/Skeleton';
+import { LoadableList } from '../ui/LoadableList';
 import { StateCard } from '../ui/StateCard';
 import { Tabs } from '../ui/Tabs';
 import { DecisionSheet } from './DecisionSheet';
@@ -18,32 +13,14 @@ import { ModeratorGuard } from './ModeratorGuard';
 import { QueueRow } from './QueueRow';
 import { ShowMoreButton } from './ShowMoreButton';
 
-interface RowListProps<Item> {
-  items: Item[];
-  renderRow(item: Item): ReactElement;
-  footer: ReactElement;
-}
-
-function RowList<Item extends { id: string }>({ items, renderRow, footer }: RowListProps<Item>) {
-  return (
-    <FlashList
-      data={items}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
-      ListFooterComponent={footer}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.list}
-    />
-  );
-}
-
 function QueueTab() {
   const t = useT();
   const queue = useQueue();
   return (
-    <AsyncContent
-      value={queue.items}
-      loading={<SkeletonRows photo={64} />}
+    <LoadableList
+      items={queue.items}
+      getKey={({ id }) => id}
+      renderItem={(queueCase) => <QueueRow queueCase={queueCase} />}
       empty={
         <StateCard
           icon="shield-checkmark-outline"
@@ -51,15 +28,8 @@ function QueueTab() {
           body={t('moderation.queue.emptyBody')}
         />
       }
-    >
-      {(reports) => (
-        <RowList
-          items={groupReportsByCase(reports)}
-          renderRow={(queueCase) => <QueueRow queueCase={queueCase} />}
-          footer={<ShowMoreButton list={queue} />}
-        />
-      )}
-    </AsyncContent>
+      footer={<ShowMoreButton list={queue} />}
+    />
   );
 }
 
@@ -69,9 +39,10 @@ function LogTab() {
   const form = useDecisionForm();
   return (
     <>
-      <AsyncContent
-        value={log.items}
-        loading={<SkeletonRows photo={64} />}
+      <LoadableList
+        items={log.items}
+        getKey={({ id }) => id}
+        renderItem={(entry) => <LogRow entry={entry} onReverse={form.openSheet} />}
         empty={
           <StateCard
             icon="document-text-outline"
@@ -79,15 +50,8 @@ function LogTab() {
             body={t('moderation.log.emptyBody')}
           />
         }
-      >
-        {(entries) => (
-          <RowList
-            items={entries}
-            renderRow={(entry) => <LogRow entry={entry} onReverse={form.openSheet} />}
-            footer={<ShowMoreButton list={log} />}
-          />
-        )}
-      </AsyncContent>
+        footer={<ShowMoreButton list={log} />}
+      />
       <DecisionSheet form={form} />
     </>
   );
@@ -111,8 +75,3 @@ export function ModerationView({ tab }: { tab: 'queue' | 'log' }) {
     </ModeratorGuard>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { paddingBottom: space.xxl },
-  row: { paddingBottom: space.ms },
-});

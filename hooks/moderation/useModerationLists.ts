@@ -1,15 +1,19 @@
+import { groupReportsByCase, type QueueCase } from '@/domain/moderation/cases';
 import type { LogEntry, Report } from '@/domain/moderation/types';
-import { usePagedSubscription } from './usePagedSubscription';
+import { type PagedList, usePagedSubscription } from './usePagedSubscription';
 
 const QUEUE_PAGE_SIZE = 50;
 const LOG_PAGE_SIZE = 25;
 
-export const useQueue = () =>
-  usePagedSubscription<Report>(
+export function useQueue(): PagedList<QueueCase> {
+  const { items: reports, ...paging } = usePagedSubscription<Report>(
     'moderation queue',
     QUEUE_PAGE_SIZE,
     ({ moderation }, maxCount, observer) => moderation.watchQueue(maxCount, observer),
   );
+  if (reports.status !== 'ready') return { ...paging, items: reports };
+  return { ...paging, items: { status: 'ready', data: groupReportsByCase(reports.data) } };
+}
 
 export const useModerationLog = () =>
   usePagedSubscription<LogEntry>(

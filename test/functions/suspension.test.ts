@@ -87,6 +87,18 @@ describe('a suspension', () => {
     expect(await isListingHidden()).toBe(true);
   });
 
+  test('is completed by the job even if an earlier entry keeps failing', async () => {
+    await backend.server.auth.deleteUser(buyer.id);
+    // The id '0' sorts first in the job's query.
+    await expect(
+      decideCase(backend, moderator, 'suspendUser', toUserTarget(buyer), { id: '0' }),
+    ).rejects.toThrow();
+    jest.spyOn(backend.server.auth, 'updateUser').mockRejectedValueOnce(new Error('Auth timeout'));
+    await expect(suspendSeller()).rejects.toThrow('Auth timeout');
+    await expect(backend.runJobs('retryDecisionEffects')).rejects.toThrow('failed for 1');
+    expect(await isAuthDisabled()).toBe(true);
+  });
+
   test('of a deleted account resolves the report without recreating the profile', async () => {
     const report = await fileReport(backend, buyer, toUserTarget(seller));
     await requestAccountDeletion(backend.server, seller.id);

@@ -3,9 +3,10 @@ import type { LogEntry } from '@/domain/moderation/types';
 import { sendAlert } from '../alerts/sendAlert';
 import { sendPush } from '../alerts/sendPush';
 import type { Job } from '../core/area';
-import { paginateQuery, readDocument } from '../core/documents';
+import { readDocument } from '../core/documents';
 import type { Server } from '../core/server';
 import { getModerationLogCollection, getReportsCollection } from './collections';
+import { processDocuments } from './processDocuments';
 import { syncSuspension } from './suspension';
 
 function buildTargetAlert({ action, targetId: listingId, reason }: LogEntry): AlertContent | null {
@@ -81,7 +82,6 @@ export const retryDecisionEffects: Job = {
   schedule: 'every 5 minutes',
   async run(server) {
     const query = getModerationLogCollection(server.db).where('hasPendingEffects', '==', true);
-    for await (const entries of paginateQuery(query))
-      for (const entry of entries) await completeDecision(server, entry);
+    await processDocuments(query, (entry) => completeDecision(server, entry));
   },
 };

@@ -1,7 +1,7 @@
 import type { Job } from '../core/area';
-import { paginateQuery } from '../core/documents';
 import type { Server } from '../core/server';
 import { getReportsCollection } from './collections';
+import { processDocuments } from './processDocuments';
 import { getEvidenceDirectory } from './evidencePhotos';
 
 /** Updates the report last, so that the next run repeats an interrupted erasure. */
@@ -19,7 +19,6 @@ export const eraseExpiredEvidence: Job = {
   schedule: 'every day 03:30',
   async run(server) {
     const query = getReportsCollection(server.db).where('evidenceExpiresAt', '<=', server.now());
-    for await (const reports of paginateQuery(query))
-      for (const { id } of reports) await eraseEvidence(server, id);
+    await processDocuments(query, ({ id }) => eraseEvidence(server, id));
   },
 };

@@ -2,9 +2,10 @@ import { createHash } from 'node:crypto';
 import type { ServerMediaStore } from '@/domain/media/MediaStore';
 import type { Evidence, Report } from '@/domain/moderation/types';
 import type { Job, Trigger } from '../core/area';
-import { paginateQuery, readDocument } from '../core/documents';
+import { readDocument } from '../core/documents';
 import type { Server } from '../core/server';
 import { getReportsCollection } from './collections';
+import { processDocuments } from './processDocuments';
 
 export const getEvidenceDirectory = (reportId: string): string => `evidence/${reportId}/`;
 
@@ -60,7 +61,6 @@ export const retryEvidenceCopies: Job = {
   schedule: 'every 5 minutes',
   async run(server) {
     const query = getReportsCollection(server.db).where('hasUncopiedPhotos', '==', true);
-    for await (const reports of paginateQuery(query))
-      for (const { id } of reports) await copyEvidencePhotos(server, id);
+    await processDocuments(query, ({ id }) => copyEvidencePhotos(server, id));
   },
 };
