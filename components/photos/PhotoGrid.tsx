@@ -15,7 +15,7 @@ interface Props {
   pendingCount: number;
   renderPhoto(photo: DraftPhoto, index: number): ReactNode;
   renderEmptyCell(index: number): ReactNode;
-  onDraggingChange(isDragging: boolean): void;
+  onDragStart(): void;
   onMove(fromIndex: number, toIndex: number): void;
 }
 
@@ -34,7 +34,7 @@ export function PhotoGrid({
   pendingCount,
   renderPhoto,
   renderEmptyCell,
-  onDraggingChange,
+  onDragStart,
   onMove,
 }: Props) {
   const isRightToLeft = useRightToLeft();
@@ -69,9 +69,8 @@ export function PhotoGrid({
           flexDirection={isRightToLeft ? 'row-reverse' : 'row'}
           itemEntering={null}
           itemExiting={null}
-          onDragStart={() => onDraggingChange(true)}
+          onDragStart={onDragStart}
           onDragEnd={({ fromIndex, toIndex }) => onMove(fromIndex, toIndex)}
-          onActiveItemDropped={() => onDraggingChange(false)}
         >
           {cells}
         </Sortable.Flex>

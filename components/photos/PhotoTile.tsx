@@ -17,6 +17,7 @@ interface Props {
   index: number;
   photoCount: number;
   upload: UploadState;
+  onPressIn(): void;
   onOpen(): void;
   onRetry(): void;
   onRemove(): void;
@@ -48,6 +49,7 @@ export function PhotoTile({
   index,
   photoCount,
   upload,
+  onPressIn,
   onOpen,
   onRetry,
   onRemove,
@@ -61,6 +63,7 @@ export function PhotoTile({
     <DirectionView testID="photo-tile" style={styles.tile}>
       <Tappable
         label={t(hasFailed ? 'sell.photos.retry' : 'sell.photos.position', position)}
+        onPressIn={onPressIn}
         onPress={hasFailed ? onRetry : onOpen}
         style={StyleSheet.absoluteFill}
       >
@@ -93,7 +96,7 @@ export function PhotoTile({
 
 const useStyles = createThemedStyles((colors) => ({
   tile: { flex: 1 },
-  image: { flex: 1, borderRadius: radius.panel },
+  image: { flex: 1, borderRadius: radius.panel, borderWidth: 1, borderColor: colors.line },
   overlay: {
     position: 'absolute',
     inset: 0,
@@ -108,7 +111,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingBottom: space.sm,
     backgroundColor: colors.heavyScrim,
   },
-  track: { width: '70%', height: 4, borderRadius: radius.pill, backgroundColor: colors.tileOnInk },
+  track: { width: '70%', height: 4, borderRadius: radius.pill, backgroundColor: colors.frost },
   bar: { height: 4, borderRadius: radius.pill, backgroundColor: colors.mint },
   cover: { position: 'absolute', start: 6, bottom: 6, pointerEvents: 'none' },
   remove: {

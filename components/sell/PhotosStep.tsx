@@ -26,7 +26,7 @@ export function PhotosStep({
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   // On web, releasing a dragged tile also fires its press handler.
-  const isDragging = useRef(false);
+  const hasDragged = useRef(false);
   const { directory } = editor;
   const { photos } = editor.draft.form;
   const { pendingCount, failures, skippedCount } = photoImport;
@@ -60,7 +60,7 @@ export function PhotosStep({
           photos={photos}
           pendingCount={pendingCount}
           onMove={handleMove}
-          onDraggingChange={(value) => (isDragging.current = value)}
+          onDragStart={() => (hasDragged.current = true)}
           renderPhoto={(photo, index) => (
             <PhotoTile
               directory={directory}
@@ -68,7 +68,8 @@ export function PhotosStep({
               index={index}
               photoCount={photos.length}
               upload={uploads.getUploadState(photo)}
-              onOpen={() => !isDragging.current && setSelectedId(photo.id)}
+              onPressIn={() => (hasDragged.current = false)}
+              onOpen={() => !hasDragged.current && setSelectedId(photo.id)}
               onRetry={() => uploads.retryUpload(photo.id)}
               onRemove={() => uploads.removePhoto(photo)}
             />

@@ -6,7 +6,7 @@ import { EMPTY_FORM, FORM_FIELDS, type ListingForm } from './listingForm';
 import { WIZARD_STEPS } from './steps';
 
 /** Outside the session prefix, so drafts survive sign-out. */
-const getDraftsPrefix = (userId: string): string => `drafts/${userId}/`;
+export const getDraftsPrefix = (userId: string): string => `drafts/${userId}/`;
 
 /** Prefix of one draft's storage key and photo files. `editedId` is null for a new listing. */
 export const getDraftDirectory = (userId: string, editedId: string | null): string =>

@@ -89,7 +89,7 @@ export const sell = {
   },
   contactWarning: {
     title: 'This looks like contact details',
-    body: 'Listings with a phone number, email or link are rejected. Buyers reach you in chat. Found: {{text}}',
+    body: 'Listings with a phone number, email or link are rejected. Buyers reach you in chat.\nFound: {{text}}',
   },
   review: {
     edit: 'Edit',

@@ -5,7 +5,7 @@ export const sell: Hebrew<'sell'> = {
   editTitle: 'עריכת מודעה',
   publish: 'פרסום',
   saveChanges: 'שמירת השינויים',
-  uploadingPhotos: 'התמונות עולות',
+  uploadingPhotos: 'מעלים תמונות',
   submitted: 'המודעה נשלחה',
   changesSaved: 'השינויים נשמרו',
   stepNumber: 'שלב {{number}} מתוך {{total}}',
@@ -92,7 +92,7 @@ export const sell: Hebrew<'sell'> = {
   },
   contactWarning: {
     title: 'נראה שיש כאן פרטי קשר',
-    body: 'מודעות עם מספר טלפון, אימייל או קישור נדחות. הקונים יפנו אליך בצ׳אט. מה שנמצא: {{text}}',
+    body: 'מודעות עם מספר טלפון, אימייל או קישור נדחות. הקונים יפנו אליך בצ׳אט.\nמה שנמצא: {{text}}',
   },
   review: {
     edit: 'עריכה',
