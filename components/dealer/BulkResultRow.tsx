@@ -4,7 +4,7 @@ import type { BulkRow } from '@/domain/dealer/bulkUpdate';
 import { listingTitle } from '@/domain/listings/title';
 import { formatPriceChange, formatShekels } from '@/domain/money/formatShekels';
 import { useT } from '@/hooks/language/useLanguage';
-import { formatIdentifiers } from '../listings/formatIdentifiers';
+import { ListingIdentifiers } from '../listings/ListingIdentifiers';
 import { Notice } from '../ui/Notice';
 import { Pill } from '../ui/Pill';
 import { Row, Stack } from '../ui/Stack';
@@ -18,9 +18,7 @@ export function BulkResultRow({ row }: { row: BulkRow }) {
       <Text variant="cardTitle" direction="auto" numberOfLines={1}>
         {listingTitle(listing)}
       </Text>
-      <Text variant="caption" color="secondary">
-        {formatIdentifiers(t, row)}
-      </Text>
+      <ListingIdentifiers listing={listing} review={row.review} />
       <Row wrap justify="space-between" style={styles.outcome}>
         <Text variant="price">
           {change?.action === 'reprice'

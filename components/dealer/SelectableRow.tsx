@@ -3,9 +3,8 @@ import type { OwnedListing } from '@/domain/listings/review';
 import { listingTitle } from '@/domain/listings/title';
 import { formatShekels } from '@/domain/money/formatShekels';
 import type { Selection } from '@/hooks/dealer/useSelection';
-import { useT } from '@/hooks/language/useLanguage';
 import { createThemedStyles } from '@/hooks/theme/useColors';
-import { formatIdentifiers } from '../listings/formatIdentifiers';
+import { ListingIdentifiers } from '../listings/ListingIdentifiers';
 import { Icon } from '../ui/Icon';
 import { Photo } from '../ui/Photo';
 import { Stack } from '../ui/Stack';
@@ -13,7 +12,6 @@ import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 
 export function SelectableRow({ item, selection }: { item: OwnedListing; selection: Selection }) {
-  const t = useT();
   const styles = useStyles();
   const { listing } = item;
   const isSelected = selection.ids.includes(listing.id);
@@ -36,9 +34,7 @@ export function SelectableRow({ item, selection }: { item: OwnedListing; selecti
         <Text variant="cardTitle" direction="auto" numberOfLines={1}>
           {listingTitle(listing)}
         </Text>
-        <Text variant="small" color="secondary">
-          {formatIdentifiers(t, item)}
-        </Text>
+        <ListingIdentifiers {...item} />
         <Text variant="price">{formatShekels(listing.priceIls)}</Text>
       </Stack>
     </Tappable>

@@ -11,7 +11,7 @@ import { Divider, Panel } from '../ui/Panel';
 import { Pill } from '../ui/Pill';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
-import { formatIdentifiers } from './formatIdentifiers';
+import { ListingIdentifiers } from './ListingIdentifiers';
 import { OwnerToolbar } from './OwnerToolbar';
 import { StatusDetails } from './StatusDetails';
 
@@ -25,20 +25,15 @@ interface Props {
 export function MyListingRow({ item, interest, children }: Props) {
   const t = useT();
   const { listing, review } = item;
-  const identifiers = formatIdentifiers(t, item);
   return (
-    // FlashList recycles rows. The key resets open sheets and busy states for another listing.
+    // The list recycles rows. The key resets open sheets and busy states for another listing.
     <Panel key={listing.id} testID="my-listing-row" padding="ms" gap="ms">
       <ListingRow
         title={listingTitle(listing)}
         thumbUrl={listing.thumbUrl ?? listing.photoUrls[0] ?? null}
         onPress={() => openScreen('Listing', { id: listing.id })}
       >
-        {identifiers !== '' && (
-          <Text variant="small" color="secondary">
-            {identifiers}
-          </Text>
-        )}
+        <ListingIdentifiers {...item} />
         <Row wrap>
           <Text variant="price">{formatShekels(listing.soldPriceIls ?? listing.priceIls)}</Text>
           {listing.dealOfferId !== null && listing.status !== 'sold' && (

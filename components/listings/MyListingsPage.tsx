@@ -1,7 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '@/constants/metrics';
 import { searchStock } from '@/domain/dealer/searchStock';
 import type { OwnedListing } from '@/domain/listings/review';
@@ -25,6 +23,7 @@ import { Screen } from '../layout/Screen';
 import { Button } from '../ui/Button';
 import { Stack } from '../ui/Stack';
 import { Tabs } from '../ui/Tabs';
+import { VirtualList } from '../ui/VirtualList';
 import { EmptyTab } from './EmptyTab';
 import { MyListingRow } from './MyListingRow';
 import { RecentSubmission } from './RecentSubmission';
@@ -32,7 +31,6 @@ import { RecentSubmission } from './RecentSubmission';
 export function MyListingsPage({ items, loadOlder, tab }: MyListings & { tab: ListingTab }) {
   const t = useT();
   const now = useNow(MINUTE);
-  const { bottom } = useSafeAreaInsets();
   const selection = useSelection(tab);
   const interestById = useListingInterest(items);
   const [searchText, setSearchText] = useState('');
@@ -87,7 +85,7 @@ export function MyListingsPage({ items, loadOlder, tab }: MyListings & { tab: Li
           current={tab}
           onChange={(key) => openScreen('MyListings', { tab: key })}
         />
-        <FlashList
+        <VirtualList
           key={tab}
           data={visibleItems}
           keyExtractor={({ listing }) => listing.id}
@@ -99,9 +97,7 @@ export function MyListingsPage({ items, loadOlder, tab }: MyListings & { tab: Li
               <Button variant="outlined" label={t('listings.loadOlder')} onPress={loadOlder} />
             )
           }
-          contentContainerStyle={{ paddingTop: space.md, paddingBottom: space.lg + bottom }}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.list}
           keyboardDismissMode="on-drag"
         />
       </Stack>
@@ -109,4 +105,7 @@ export function MyListingsPage({ items, loadOlder, tab }: MyListings & { tab: Li
   );
 }
 
-const styles = StyleSheet.create({ item: { paddingBottom: space.ms } });
+const styles = StyleSheet.create({
+  list: { paddingTop: space.md, paddingBottom: space.xl },
+  item: { paddingBottom: space.ms },
+});

@@ -1,8 +1,10 @@
 import type { Listing } from '@/domain/listings/types';
 import { goBack } from '@/hooks/shell/navigation';
+import { useLayout } from '@/hooks/theme/useLayout';
 import { OwnerToolbar } from './OwnerToolbar';
 
 /** The owner's controls on the detail screen, which closes when the listing is deleted. */
-export const OwnerActions = ({ listing }: { listing: Listing }) => (
-  <OwnerToolbar listing={listing} onDeleted={goBack} />
-);
+export function OwnerActions({ listing }: { listing: Listing }) {
+  const { wide } = useLayout();
+  return <OwnerToolbar listing={listing} hasFullButtons={wide} onDeleted={goBack} />;
+}

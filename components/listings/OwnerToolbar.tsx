@@ -4,7 +4,6 @@ import { listingTitle } from '@/domain/listings/title';
 import type { Listing } from '@/domain/listings/types';
 import { useT } from '@/hooks/language/useLanguage';
 import { useOwnerActions } from '@/hooks/listings/useOwnerActions';
-import { useLayout } from '@/hooks/theme/useLayout';
 import { MarkSoldSheet } from '../sales/MarkSoldSheet';
 import { Button } from '../ui/Button';
 import type { IconName } from '../ui/Icon';
@@ -26,27 +25,28 @@ const ACTION_ICONS: Record<OwnerAction, IconName> = {
 };
 
 const MENU_ACTIONS: OwnerAction[] = ['copy', 'delete'];
-const MAX_BUTTON_COUNT_ON_PHONE = 2;
+const MAX_FULL_BUTTON_COUNT = 2;
 
 interface Props {
   listing: Listing;
+  /** Disables the compact icon layout that three or more actions get by default. */
+  hasFullButtons?: boolean;
   onDeleted?(): void;
 }
 
-export function OwnerToolbar({ listing, onDeleted }: Props) {
+export function OwnerToolbar({ listing, hasFullButtons, onDeleted }: Props) {
   const t = useT();
-  const { wide } = useLayout();
   const { runAction, busyAction, openSheet, openMenu, closeSheet } = useOwnerActions(
     listing,
     onDeleted,
   );
 
   const actions = getOwnerActions(listing);
-  const hasMenu = actions.length > MAX_BUTTON_COUNT_ON_PHONE;
+  const hasMenu = actions.length > MAX_FULL_BUTTON_COUNT;
   const visibleActions = hasMenu
     ? actions.filter((action) => !MENU_ACTIONS.includes(action))
     : actions;
-  const isCompact = !wide && visibleActions.length > MAX_BUTTON_COUNT_ON_PHONE;
+  const isCompact = !hasFullButtons && visibleActions.length > MAX_FULL_BUTTON_COUNT;
 
   function getButtonProps(action: OwnerAction) {
     const isFix = action === 'edit' && listing.status === 'rejected';

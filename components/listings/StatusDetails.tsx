@@ -21,7 +21,7 @@ export function StatusDetails({ listing, review }: Props) {
       <PromotionStatus listing={listing} />
       {listing.status === 'sold' && <SaleStatus listing={listing} />}
       {review && <ReviewNotice listing={listing} review={review} />}
-      {getOwnerActions(listing).includes('restoreApproved') && (
+      {review && getOwnerActions(listing).includes('restoreApproved') && (
         <Text variant="small" color="secondary">
           {t('listings.review.restoreHint')}
         </Text>

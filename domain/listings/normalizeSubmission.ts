@@ -11,7 +11,7 @@ function parseText(field: TextField, text: string | null): string {
 
 /**
  * Cleans all text and canonicalizes brand and model. Throws an `AppError` for input that cannot be
- * stored. The rules that reject a stored revision are in `findRejections`.
+ * stored. The safety check applies the remaining rules.
  */
 export function normalizeSubmission(
   { id, content, stockNumber }: ListingSubmission,

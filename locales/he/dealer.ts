@@ -38,7 +38,7 @@ export const dealer: Hebrew<'dealer'> = {
   directionLabel: 'הורדה או העלאה',
   direction: { lower: 'הורדה', raise: 'העלאה' },
   unitLabel: 'באחוזים או בשקלים',
-  unit: { percent: 'ב־%', shekels: 'ב־₪' },
+  unit: { percent: 'באחוזים', shekels: 'בשקלים' },
   size: { percent: 'אחוז', shekels: 'סכום' },
   rounding: 'כל שינוי מעוגל ל־{{step}}.',
   progress: 'הושלמו {{done}} מתוך {{total}}',

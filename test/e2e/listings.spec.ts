@@ -1,4 +1,4 @@
-import { expect, test } from '../support/browser';
+import { expect, generateReference, test } from '../support/browser';
 import { SellerDriver } from '../support/SellerDriver';
 
 const getTab = (page, name) => page.getByRole('tab', { name });
@@ -52,4 +52,27 @@ test('the owner deletes a listing from its detail screen', async ({ backend, ope
   await getButton(page, 'Delete').click();
 
   await expect(page.getByText('Nothing on sale right now')).toBeVisible();
+});
+
+test('the detail screen tells the owner why a listing was removed', async ({
+  backend,
+  openPage,
+}) => {
+  const seller = await backend.createUser();
+  const { id } = await backend.createListing(seller, { status: 'removed' });
+
+  const page = await openPage(seller, `/listing/${id}`);
+
+  await expect(page.getByRole('alert')).toContainText(/Removed by a moderator.*is a replica/);
+});
+
+test('a listing marked sold from its row moves to the Sold tab', async ({ backend, openPage }) => {
+  const seller = await backend.createUser();
+  await backend.createListing(seller, { brand: 'Atelier', model: generateReference() });
+  const page = await openPage(seller, '/my-listings');
+
+  await getButton(page, 'Mark sold').click();
+  await getButton(page, 'Mark as sold').click();
+
+  await expect(getTab(page, 'Sold 1')).toBeVisible();
 });

@@ -1,9 +1,9 @@
 import { getApprovedContent, type OwnedListing } from '@/domain/listings/review';
-import { findNewAbusiveWords, findRejections } from '@/domain/listings/safetyRules';
 import type { Server } from '../core/server';
 import { findDuplicatePhotos } from '../photos/fingerprintStore';
 import { inspectPhotos } from '../photos/inspectPhotos';
 import { requireMedia } from '../photos/photoFiles';
+import { findNewAbusiveWords, findRejections } from './safetyRules';
 import type { CheckResult } from './writeVerdict';
 
 /** Applies only the rules that reject. A moderator's approval cannot override these. */

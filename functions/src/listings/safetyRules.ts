@@ -1,8 +1,8 @@
-import { findAbuse } from '../safety/findAbuse';
-import { findContactDetails } from '../safety/findContactDetails';
-import { LISTING_LIMITS } from './limits';
-import { PUBLIC_TEXT_FIELDS, type Rejection } from './review';
-import type { ListingContent } from './types';
+import { findAbuse } from '@/domain/safety/findAbuse';
+import { findContactDetails } from '@/domain/safety/findContactDetails';
+import { LISTING_LIMITS } from '@/domain/listings/limits';
+import { PUBLIC_TEXT_FIELDS, type Rejection } from '@/domain/listings/review';
+import type { ListingContent } from '@/domain/listings/types';
 
 /** Bounds the size of the review document and of the notice that lists the findings. */
 const MAX_CONTACT_REJECTION_COUNT = 5;
