@@ -78,8 +78,7 @@ export const pricing = {
     askingCount_one: '1 asking price',
     askingCount_other: '{{count}} asking prices',
     bothCounts: '{{sales}} and {{asking}}',
-    basis:
-      'Based on {{evidence}} of similar watches, adjusted for condition, year, box and papers.',
+    basis: "Based on {{evidence}}, adjusted for this watch's condition, year, box and papers.",
     showComparables: 'Show similar watches',
     hideComparables: 'Hide similar watches',
   },

@@ -84,7 +84,7 @@ export const pricing: Hebrew<'pricing'> = {
     askingCount_two: 'שני מחירים מבוקשים',
     askingCount_other: '{{count}} מחירים מבוקשים',
     bothCounts: '{{sales}} ועל {{asking}}',
-    basis: 'מבוסס על {{evidence}} של שעונים דומים, בהתאמה למצב, לשנה, לקופסה ולתעודות.',
+    basis: 'מבוסס על {{evidence}}, בהתאמה למצב השעון, לשנה, לקופסה ולתעודות.',
     showComparables: 'הצגת השעונים הדומים',
     hideComparables: 'הסתרת השעונים הדומים',
   },
