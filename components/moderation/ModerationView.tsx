@@ -1,4 +1,3 @@
-import { groupReportsByCase } from '@/domain/moderation/cases';
 import { useT } from '@/hooks/language/useLanguage';
 import { useDecisionForm } from '@/hooks/moderation/useDecisionForm';
 import { useModerationLog, useQueue } from '@/hooks/moderation/useModerationLists';
