@@ -1,6 +1,5 @@
 import { pushPermissionEntry } from '@/domain/alerts/storageEntries';
 import { toAppError } from '@/domain/errors/toAppError';
-import type { Unsubscribe } from '@/types/Observer';
 import { useSession } from '../account/useSession';
 import { getServices, loadLazyServices } from '../core/services';
 
@@ -29,11 +28,9 @@ export function requestPushPermission(): void {
 }
 
 /** Registers at sign-in if permission was granted earlier, which shows no prompt. */
-export function restorePushRegistration(): Unsubscribe {
+export function restorePushRegistration(): void {
+  hasRequestedSinceSignIn = false;
   void getServices()
     .storage.read(pushPermissionEntry)
     .then((isGranted) => isGranted && requestPushPermission());
-  return () => {
-    hasRequestedSinceSignIn = false;
-  };
 }
