@@ -3,11 +3,11 @@ import { space } from '@/constants/metrics';
 import { useBlockToggle } from '@/hooks/blocks/useBlockToggle';
 import { useCachedProfile, useDisplayName } from '@/hooks/chat/useProfile';
 import { useT } from '@/hooks/language/useLanguage';
+import { ProfileName } from '../chat/ProfileName';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
 import { Panel } from '../ui/Panel';
 import { Row, Stack } from '../ui/Stack';
-import { Text } from '../ui/Text';
 
 export function BlockedUserRow({ userId }: { userId: string }) {
   const t = useT();
@@ -19,9 +19,7 @@ export function BlockedUserRow({ userId }: { userId: string }) {
       <Row gap="ms">
         <Avatar name={profile?.displayName ?? null} />
         <Stack fill>
-          <Text variant="strong" direction="auto" numberOfLines={2}>
-            {name}
-          </Text>
+          <ProfileName profile={profile} />
         </Stack>
         <Button
           variant="outlined"

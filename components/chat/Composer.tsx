@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '@/constants/metrics';
@@ -8,7 +9,7 @@ import { useT } from '@/hooks/language/useLanguage';
 import { createThemedStyles } from '@/hooks/theme/useColors';
 import { FieldError } from '../ui/FieldLayout';
 import { IconButton } from '../ui/IconButton';
-import { Input } from '../ui/Input';
+import { Input, type InputHandle } from '../ui/Input';
 import { Notice, OfflineNotice } from '../ui/Notice';
 import { Row, Stack } from '../ui/Stack';
 import { getComposerInputProps } from './getComposerInputProps';
@@ -27,6 +28,14 @@ export function Composer({ conversation, userId, contactError }: Props) {
   const { draft, error, canSend, changeDraft, sendDraft } = useComposer(conversation, userId);
   const platformProps = getComposerInputProps(sendDraft);
   const isDisabled = contactError !== null;
+  const inputRef = useRef<InputHandle>(null);
+
+  // Sending disables the button, which must not keep the focus.
+  function sendAndFocusInput() {
+    sendDraft();
+    inputRef.current?.focus();
+  }
+
   return (
     <Stack gap="sm" style={[styles.bar, { paddingBottom }]}>
       {contactError ? (
@@ -39,6 +48,7 @@ export function Composer({ conversation, userId, contactError }: Props) {
         <View style={[styles.field, isDisabled && styles.disabled]}>
           <Input
             {...platformProps}
+            ref={inputRef}
             testID="message-input"
             label={t('chat.message')}
             placeholder={t('chat.message')}
@@ -56,7 +66,7 @@ export function Composer({ conversation, userId, contactError }: Props) {
           color="onSolid"
           fill="solid"
           disabled={isDisabled || !canSend}
-          onPress={sendDraft}
+          onPress={sendAndFocusInput}
         />
       </Row>
     </Stack>

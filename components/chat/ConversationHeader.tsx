@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, TOUCH_TARGET } from '@/constants/metrics';
 import { getCounterpartId } from '@/domain/chat/parties';
 import type { ConversationContext } from '@/hooks/chat/useConversation';
-import { type Profile, useDisplayName } from '@/hooks/chat/useProfile';
+import type { Profile } from '@/hooks/chat/useProfile';
 import { useFormat } from '@/hooks/language/useFormat';
 import { useT } from '@/hooks/language/useLanguage';
 import { goBack, openScreen } from '@/hooks/shell/navigation';
@@ -15,6 +15,7 @@ import { IconButton } from '../ui/IconButton';
 import { Row, Stack } from '../ui/Stack';
 import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
+import { ProfileName } from './ProfileName';
 
 function CounterpartSummary({ profile }: { profile: Profile }) {
   const t = useT();
@@ -23,9 +24,7 @@ function CounterpartSummary({ profile }: { profile: Profile }) {
     <Row gap="ms" fill>
       <Avatar name={profile?.displayName ?? null} size={36} />
       <Stack gap="none" fill>
-        <Text testID="counterpart-name" variant="strong" direction="auto" numberOfLines={1}>
-          {useDisplayName(profile)}
-        </Text>
+        <ProfileName profile={profile} />
         {profile && (
           <Text variant="caption" color="secondary" numberOfLines={1}>
             {t('detail.memberSince', { date: format.monthAndYear(profile.createdAt) })}

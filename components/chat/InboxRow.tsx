@@ -8,7 +8,7 @@ import { useBlockedIds } from '@/hooks/blocks/useBlockedIds';
 import { useDayLabel } from '@/hooks/chat/useDayLabel';
 import { useListingPreview } from '@/hooks/chat/useListingPreview';
 import { useMessagePreview } from '@/hooks/chat/useMessagePreview';
-import { useCachedProfile, useDisplayName } from '@/hooks/chat/useProfile';
+import { useCachedProfile } from '@/hooks/chat/useProfile';
 import { useFormat } from '@/hooks/language/useFormat';
 import { useT } from '@/hooks/language/useLanguage';
 import { createThemedStyles } from '@/hooks/theme/useColors';
@@ -19,6 +19,7 @@ import { Row, Stack } from '../ui/Stack';
 import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 import { AvailabilityPill } from './AvailabilityPill';
+import { ProfileName } from './ProfileName';
 
 function ActivityTime({ time, isHighlighted }: { time: Date; isHighlighted: boolean }) {
   const format = useFormat();
@@ -46,7 +47,7 @@ export function InboxRow({ conversation, userId, isSelected, onPress }: Props) {
   const { latestOffer, lastMessageAt } = conversation;
   const party = getParty(conversation, userId);
   const counterpartId = getCounterpartId(conversation, userId);
-  const name = useDisplayName(useCachedProfile(counterpartId));
+  const counterpart = useCachedProfile(counterpartId);
   const listing = useListingPreview(conversation.listingId);
   const preview = useMessagePreview(conversation, userId);
   const isBlocked = useBlockedIds().has(counterpartId);
@@ -64,9 +65,9 @@ export function InboxRow({ conversation, userId, isSelected, onPress }: Props) {
       <Photo url={listing?.thumbUrl ?? null} alt="" style={styles.photo} />
       <Stack fill style={styles.details}>
         <Row>
-          <Text variant="strong" direction="auto" numberOfLines={1} style={styles.fill}>
-            {name}
-          </Text>
+          <Stack fill>
+            <ProfileName profile={counterpart} />
+          </Stack>
           {lastMessageAt && <ActivityTime time={lastMessageAt} isHighlighted={hasUnread} />}
         </Row>
         <Text variant="small" direction="auto" numberOfLines={1}>

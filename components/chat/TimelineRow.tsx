@@ -39,6 +39,7 @@ export function TimelineRow({ item, offer, context }: Props) {
   const { conversation, listing, userId, party, canContact, onCounter } = context;
   const isOnline = useOnline();
   const isOwn = item.senderId === userId;
+  const isSenderDeleted = !isOwn && context.isCounterpartDeleted;
   const text = item.text ?? '';
   return (
     <Stack gap="xs" align={isOwn ? 'flex-end' : 'flex-start'} style={styles.row}>
@@ -49,13 +50,14 @@ export function TimelineRow({ item, offer, context }: Props) {
           sentAtMs={item.sentAt.getTime()}
           isOwn={isOwn}
           delivery={item.delivery}
-          isSenderDeleted={!isOwn && context.isCounterpartDeleted}
+          isSenderDeleted={isSenderDeleted}
         />
       )}
       {offer && (
         <OfferCard
           offer={offer}
           note={item.text}
+          isSenderDeleted={isSenderDeleted}
           party={party}
           listing={listing ?? null}
           canContact={canContact}

@@ -28,7 +28,12 @@ function getTitleKey({ isCounter }: Offer, isOwn: boolean): MessageKey {
   return isOwn ? 'offers.ownOffer' : 'offers.offer';
 }
 
-export function OfferCard({ note, ...props }: OfferActionsProps & { note: string | null }) {
+interface Props extends OfferActionsProps {
+  note: string | null;
+  isSenderDeleted: boolean;
+}
+
+export function OfferCard({ note, isSenderDeleted, ...props }: Props) {
   const { offer, party, listing } = props;
   const t = useT();
   const format = useFormat();
@@ -44,13 +49,14 @@ export function OfferCard({ note, ...props }: OfferActionsProps & { note: string
   return (
     <Panel
       testID="offer-card"
-      gap="ms"
+      gap="sm"
       style={[styles.card, status === 'accepted' && styles.accepted]}
     >
       <Stack gap="xs">
         <Row wrap justify="space-between">
           <Text variant="label" color="secondary">
             {t(getTitleKey(offer, offer.madeBy === party))}
+            {isSenderDeleted && ` · ${t('common.deletedUser')}`}
           </Text>
           <OfferStatePill offer={offer} party={party} />
         </Row>

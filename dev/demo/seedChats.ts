@@ -35,6 +35,7 @@ async function seedConversation(server: Server, listing: Listing, script: ChatSc
         note: step.note,
         createdAt: sentAt,
         ...(step.answer && buildTransitionUpdate(step.answer, getOtherParty(step.from))),
+        isProcessed: true,
       });
     }
   }

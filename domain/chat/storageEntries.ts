@@ -1,16 +1,18 @@
 import { getSessionKeyPrefix, type StorageEntry } from '../storage/StorageEntry';
 
-/** A message that the server has not acknowledged. */
-export interface UnsentMessage {
-  id: string;
+export interface MessageDraft {
   conversationId: string;
   text: string;
+}
+
+/** A message that the server has not acknowledged. */
+export interface UnsentMessage extends MessageDraft {
+  id: string;
   createdAt: Date;
 }
 
 interface UnsentText {
-  /** Composer text by conversation id. */
-  drafts: Record<string, string>;
+  drafts: MessageDraft[];
   messages: UnsentMessage[];
 }
 
@@ -24,15 +26,18 @@ const MAX_STORED_CACHE_LENGTH = 250_000;
 
 const isString = (value: unknown) => typeof value === 'string';
 
-const isUnsentMessage = ({ id, conversationId, text, createdAt }: UnsentMessage) =>
-  [id, conversationId, text].every(isString) && createdAt.getTime() > 0;
+const isDraft = ({ conversationId, text }: MessageDraft) =>
+  isString(conversationId) && isString(text);
+
+const isUnsentMessage = (message: UnsentMessage) =>
+  isDraft(message) && isString(message.id) && message.createdAt.getTime() > 0;
 
 export const getUnsentTextEntry = (userId: string): StorageEntry<UnsentText> => ({
   key: `${getSessionKeyPrefix(userId)}unsentText`,
   version: 1,
   parse(stored) {
     const { drafts, messages } = stored as UnsentText;
-    const isValid = Object.values(drafts).every(isString) && messages.every(isUnsentMessage);
+    const isValid = drafts.every(isDraft) && messages.every(isUnsentMessage);
     return isValid ? { drafts, messages } : null;
   },
 });

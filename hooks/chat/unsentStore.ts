@@ -1,28 +1,33 @@
 import { create } from 'zustand';
-import { getUnsentTextEntry } from '@/domain/chat/storageEntries';
+import { getUnsentTextEntry, type MessageDraft } from '@/domain/chat/storageEntries';
 import type { OutboxMessage } from '@/domain/chat/timeline';
 import type { Unsubscribe } from '@/types/Observer';
 import { getServices } from '../core/services';
 import { showError } from '../shell/useToast';
 
 interface UnsentState {
-  /** Composer text by conversation id. */
-  drafts: Record<string, string>;
+  drafts: MessageDraft[];
   /** Oldest first. */
   outbox: OutboxMessage[];
 }
 
-export const useUnsentStore = create<UnsentState>(() => ({ drafts: {}, outbox: [] }));
+export const useUnsentStore = create<UnsentState>(() => ({ drafts: [], outbox: [] }));
 
-export function setDraft(conversationId: string, text: string): void {
-  const { [conversationId]: _previousText, ...otherDrafts } = useUnsentStore.getState().drafts;
-  useUnsentStore.setState({
-    drafts: text ? { ...otherDrafts, [conversationId]: text } : otherDrafts,
-  });
-}
+const selectDraft = ({ drafts }: UnsentState, conversationId: string) =>
+  drafts.find((draft) => draft.conversationId === conversationId)?.text ?? '';
 
 export const getDraft = (conversationId: string): string =>
-  useUnsentStore.getState().drafts[conversationId] ?? '';
+  selectDraft(useUnsentStore.getState(), conversationId);
+
+export const useDraft = (conversationId: string): string =>
+  useUnsentStore((state) => selectDraft(state, conversationId));
+
+export function setDraft(conversationId: string, text: string): void {
+  useUnsentStore.setState(({ drafts }) => {
+    const otherDrafts = drafts.filter((draft) => draft.conversationId !== conversationId);
+    return { drafts: text ? [{ conversationId, text }, ...otherDrafts] : otherDrafts };
+  });
+}
 
 /** Appends `sentence` unless the draft already contains it. */
 export function appendToDraft(conversationId: string, sentence: string): void {
@@ -53,7 +58,7 @@ export function persistUnsentText(userId: string): Unsubscribe {
     }));
     unsubscribe = useUnsentStore.subscribe(writeState);
     useUnsentStore.setState(({ drafts, outbox }) => ({
-      drafts: { ...stored?.drafts, ...drafts },
+      drafts: [...drafts, ...(stored?.drafts ?? [])],
       outbox: [...failedMessages, ...outbox],
     }));
   });
@@ -61,6 +66,6 @@ export function persistUnsentText(userId: string): Unsubscribe {
   return () => {
     isActive = false;
     unsubscribe?.();
-    useUnsentStore.setState({ drafts: {}, outbox: [] });
+    useUnsentStore.setState({ drafts: [], outbox: [] });
   };
 }

@@ -4,11 +4,11 @@ import { cleanParagraphs } from '@/domain/language/cleanText';
 import { generateId } from '@/utils/generateId';
 import { useOnline } from '../core/useOnline';
 import { sendThroughOutbox } from './outbox';
-import { getDraft, setDraft, useUnsentStore } from './unsentStore';
+import { getDraft, setDraft, useDraft } from './unsentStore';
 
 export function useComposer(conversation: Conversation, userId: string) {
   const isOnline = useOnline();
-  const draft = useUnsentStore(({ drafts }) => drafts[conversation.id] ?? '');
+  const draft = useDraft(conversation.id);
   const cleanedDraft = cleanParagraphs(draft);
   const canSendText = (text: string) => isOnline && text !== '' && !findMessageError(text);
 

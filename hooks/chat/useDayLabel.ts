@@ -6,7 +6,7 @@ import { useT } from '../language/useLanguage';
 
 const YEAR_LENGTH = 4;
 
-/** Labels the day of `time` as "Today", "Yesterday" or a date, with the year unless it is current. */
+/** Labels the day of `time` as "Today", "Yesterday" or a date. Omits the current year. */
 export function useDayLabel(time: Date): { label: string; isToday: boolean } {
   const t = useT();
   const format = useFormat();

@@ -3,11 +3,13 @@ import { MESSAGE_RATE_LIMIT } from '@/domain/chat/limits';
 import { buildTextMessage } from '@/domain/chat/message';
 import type { Conversation } from '@/domain/chat/types';
 import { AppError, hasErrorCode } from '@/domain/errors/AppError';
+import { isOnSale } from '@/domain/listings/visibility';
 import { createPairId } from '@/domain/storage/ids';
 import { readDocument } from '../firebase/documents';
 import { commitRateLimitedBatch, readRateLimitError } from '../firebase/quota';
 import { addMessageWrites, getConversationRef, getMessageRef } from './chatDocuments';
 import { readContactError } from './readContactError';
+import { readListing } from './readListing';
 
 export interface NewMessage {
   /** Client-generated. Sending the same id again has no effect. */
@@ -18,9 +20,10 @@ export interface NewMessage {
 }
 
 /** The rules deny a first message when the listing is no longer on sale. */
-async function readMissingConversationError(db: Firestore, conversationId: string) {
-  const conversation = await readDocument(getConversationRef(db, conversationId));
-  return conversation ? null : new AppError('chat.errors.listingUnavailable');
+async function readFirstMessageError(db: Firestore, { id, listingId }: Conversation) {
+  if (await readDocument(getConversationRef(db, id))) return null;
+  const listing = await readListing(db, listingId);
+  return listing && isOnSale(listing) ? null : new AppError('chat.errors.listingUnavailable');
 }
 
 /** Writes a text message. Reads only after a denial, to reject with the specific cause. */
@@ -42,7 +45,7 @@ export async function sendMessage(
     if (isAlreadySent) return;
     throw (
       (await readContactError(db, conversation, senderId)) ??
-      (await readMissingConversationError(db, conversation.id)) ??
+      (await readFirstMessageError(db, conversation)) ??
       (await readRateLimitError(db, senderId, MESSAGE_RATE_LIMIT)) ??
       error
     );

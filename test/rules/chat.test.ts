@@ -126,6 +126,11 @@ describe('opening a conversation', () => {
 });
 
 describe('delivery', () => {
+  test('a first message over the rate limit reports the rate limit', async () => {
+    await setQuota(MESSAGE_RATE_LIMIT.max, new Date());
+    await expect(sendAs(buyer)).rejects.toMatchObject({ code: 'chat.errors.rateLimit' });
+  });
+
   test('three concurrent sends of one id make one message', async () => {
     await Promise.all([1, 2, 3].map(() => sendAs(buyer, { id: 'same' })));
     expect(await readTexts()).toEqual(['Hello']);
