@@ -1,1 +1,3 @@
-export const DeleteAccountScreen = () => null;
+import { DeleteAccountView } from '@/components/privacy/DeleteAccountView';
+
+export const DeleteAccountScreen = () => <DeleteAccountView />;

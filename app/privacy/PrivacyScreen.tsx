@@ -1,1 +1,3 @@
-export const PrivacyScreen = () => null;
+import { PrivacyView } from '@/components/privacy/PrivacyView';
+
+export const PrivacyScreen = () => <PrivacyView />;

@@ -1,1 +1,3 @@
-export const TermsScreen = () => null;
+import { TermsView } from '@/components/privacy/TermsView';
+
+export const TermsScreen = () => <TermsView />;

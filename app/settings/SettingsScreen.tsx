@@ -1,1 +1,3 @@
-export const SettingsScreen = () => null;
+import { SettingsView } from '@/components/settings/SettingsView';
+
+export const SettingsScreen = () => <SettingsView />;

@@ -1,3 +1,30 @@
 import type { Hebrew } from '../types';
 
-export const settings: Hebrew<'settings'> = {};
+export const settings: Hebrew<'settings'> = {
+  profile: 'פרופיל',
+  profileHint: 'השם והעיר גלויים לכולם. האימייל נשאר פרטי.',
+  city: 'עיר',
+  noCity: 'לא להציג',
+  saveProfile: 'שמירת השינויים',
+  profileSaved: 'הפרופיל נשמר.',
+  discardTitle: 'לצאת בלי לשמור?',
+  discardBody: 'השינויים בפרופיל עוד לא נשמרו.',
+  discard: 'יציאה בלי לשמור',
+  keepEditing: 'המשך עריכה',
+  notifications: 'התראות',
+  notificationsHint: 'התראות והודעות תמיד מופיעות באפליקציה, בלי קשר לבחירה כאן.',
+  topics: {
+    priceDrops: { label: 'ירידות מחיר', detail: 'כשיורד המחיר של שעון ששמרת' },
+    savedSearches: { label: 'חיפושים שמורים', detail: 'כששעון חדש מתאים לחיפוש שלך' },
+    messages: { label: 'הודעות', detail: 'כשקונים או מוכרים כותבים לך' },
+    offers: { label: 'הצעות', detail: 'כשמגיעה הצעה או תשובה להצעה' },
+  },
+  pushOff: 'ההתראות כבויות, ולכן הן עדיין לא מגיעות למכשיר.',
+  pushUnavailable: 'הגרסה הזו של מחוג לא שולחת התראות למכשיר.',
+  openDeviceSettings: 'להגדרות המכשיר',
+  privacy: 'פרטיות',
+  downloadData: 'הורדת המידע שלי',
+  downloadDataDetail: 'הפרופיל, המודעות, ההודעות ועוד, בקובץ JSON אחד',
+  about: 'עזרה ומידע משפטי',
+  version: 'מחוג {{version}}',
+};

@@ -1,0 +1,77 @@
+import { FieldValue } from 'firebase-admin/firestore';
+import { getCounterpartId } from '@/domain/chat/parties';
+import type { Conversation } from '@/domain/chat/types';
+import { getDeletionsCollection } from '../account/collections';
+import { processDocuments } from '../alerts/processDocuments';
+import { getConversationsCollection, getMessagesCollection } from '../chat/collections';
+import { readDocument } from '../core/documents';
+import type { Server } from '../core/server';
+import { getDeletedListingsCollection, getListingsCollection } from '../listings/collections';
+import { deleteListingData, writeDeletion } from '../listings/deleteListing';
+import { readListingWithReview } from '../listings/ownedListing';
+import { closeOffersOfUser } from '../offers/closeOffersOfUser';
+import { getOffersCollection } from '../offers/collections';
+import { getPromotionsCollection } from '../promotion/collections';
+import { getDeletionProgressRef } from './collections';
+import { deleteQueryResults } from './deleteQueryResults';
+
+/** A second run, after the sold listings have been deleted, would cancel their completed deals. */
+export async function closeOffersOnce(server: Server, userId: string): Promise<void> {
+  const progressRef = getDeletionProgressRef(server.db, userId);
+  if ((await readDocument(progressRef))?.hasClosedOffers) return;
+  await closeOffersOfUser(server, userId);
+  await progressRef.update({ hasClosedOffers: true });
+}
+
+/** Defers the cleanups to `cleanUpListings`, because each one reads all remaining listings. */
+export function deleteListings(server: Server, userId: string): Promise<void> {
+  const query = getListingsCollection(server.db).where('sellerId', '==', userId);
+  return processDocuments(query, ({ id }) =>
+    server.db.runTransaction(async (tx) => {
+      const stored = await readListingWithReview(server.db, id, tx);
+      if (stored) writeDeletion(server, tx, stored);
+    }),
+  );
+}
+
+export function cleanUpListings(server: Server, userId: string): Promise<void> {
+  const query = getDeletedListingsCollection(server.db).where(
+    'pendingCleanup.sellerId',
+    '==',
+    userId,
+  );
+  return processDocuments(query, ({ id }) => deleteListingData(server, id), { concurrency: 1 });
+}
+
+async function leaveConversation({ db }: Server, conversation: Conversation, userId: string) {
+  const { id, sellerId, listingTitle } = conversation;
+  const conversationRef = getConversationsCollection(db).doc(id);
+  const counterpartDeletion = await readDocument(
+    getDeletionsCollection(db).doc(getCounterpartId(conversation, userId)),
+  );
+  if (counterpartDeletion) {
+    await deleteQueryResults(getMessagesCollection(db, id));
+    await deleteQueryResults(getOffersCollection(db).where('conversationId', '==', id));
+    // Deleted last, so that an interrupted run finds the conversation again.
+    await conversationRef.delete();
+  } else if (sellerId === userId && listingTitle !== null) {
+    await conversationRef.update({ listingTitle: null });
+  }
+}
+
+/** Deletes the conversations whose other party is also deleted, and clears the seller's titles. */
+export async function leaveConversations(server: Server, userId: string): Promise<void> {
+  for (const field of ['buyerId', 'sellerId']) {
+    const query = getConversationsCollection(server.db).where(field, '==', userId);
+    await processDocuments(query, (conversation) =>
+      leaveConversation(server, conversation, userId),
+    );
+  }
+}
+
+export function anonymizePromotions({ db }: Server, userId: string): Promise<void> {
+  const promotions = getPromotionsCollection(db);
+  return processDocuments(promotions.where('sellerId', '==', userId), ({ id }) =>
+    promotions.doc(id).update({ sellerId: FieldValue.delete(), receiptId: FieldValue.delete() }),
+  );
+}

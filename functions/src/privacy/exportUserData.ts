@@ -1,0 +1,36 @@
+import type { Firestore } from 'firebase-admin/firestore';
+import { z } from 'zod';
+import { EXPORT_RATE_LIMIT } from '@/domain/privacy/limits';
+import { withDates } from '@/domain/storage/withDates';
+import type { Callable } from '../core/area';
+import { reserveQuota } from '../core/quota';
+import { DATA_INVENTORY } from './dataInventory';
+
+/** Returns the exported documents of `userId`, keyed by collection name. */
+async function readUserData(db: Firestore, userId: string) {
+  const userData: Record<string, unknown[]> = {};
+  for (const { collection, select, exportedFields } of DATA_INVENTORY) {
+    if (!select || !exportedFields) continue;
+    const documents = userData[collection] ?? [];
+    for (const query of await select(db, collection, userId)) {
+      const projection = exportedFields === 'all' ? query : query.select(...exportedFields);
+      for (const snapshot of (await projection.get()).docs)
+        documents.push(withDates({ id: snapshot.id, ...snapshot.data() }));
+    }
+    userData[collection] = documents;
+  }
+  return userData;
+}
+
+export const exportUserData: Callable<'exportUserData'> = {
+  access: 'member',
+  input: z.null(),
+  async run(server, caller) {
+    await server.db.runTransaction(async (tx) => {
+      const spendQuota = await reserveQuota(server, tx, caller.id, EXPORT_RATE_LIMIT);
+      spendQuota();
+    });
+    const userData = await readUserData(server.db, caller.id);
+    return { json: JSON.stringify({ exportedAt: server.now(), ...userData }, null, 2) };
+  },
+};
