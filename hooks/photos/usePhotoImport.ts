@@ -6,6 +6,7 @@ import type { PickedFile } from '@/domain/media/pickedFile';
 import { getDraftPhotoPath } from '@/domain/sell/storageEntries';
 import { generateId } from '@/utils/generateId';
 import { type LazyServices, loadLazyServices } from '../core/services';
+import { subscribeWhenLoaded } from '../core/subscribeWhenLoaded';
 import type { DraftEditor } from '../sell/useDraft';
 
 export interface ImportFailure {
@@ -72,7 +73,7 @@ export function usePhotoImport({ directory, getDraft, updateDraft, updatePhotos 
     if (getDraft().isPickerOpen)
       void importSelection(({ photos }) => photos.library.readPendingFiles());
   });
-  useEffect(() => importPendingSelection(), []);
+  useEffect(() => subscribeWhenLoaded(() => importPendingSelection()), []);
 
   return {
     pendingCount,

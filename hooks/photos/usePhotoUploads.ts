@@ -3,7 +3,8 @@ import type { AppError } from '@/domain/errors/AppError';
 import { toAppError } from '@/domain/errors/toAppError';
 import type { DraftPhoto } from '@/domain/sell/listingForm';
 import { getDraftPhotoPath } from '@/domain/sell/storageEntries';
-import { loadLazyServices } from '../core/services';
+import { type LazyServices, loadLazyServices } from '../core/services';
+import { subscribeWhenLoaded } from '../core/subscribeWhenLoaded';
 import { useOnline } from '../core/useOnline';
 import type { DraftEditor } from '../sell/useDraft';
 
@@ -19,32 +20,35 @@ export function usePhotoUploads(userId: string, { directory, draft, updatePhotos
   const { photos } = draft.form;
   const activeId = photos.find(({ id, url }) => !url && !errorsById[id])?.id;
 
-  const uploadPhoto = useEffectEvent(async (id: string, signal: AbortSignal) => {
-    try {
-      const services = await loadLazyServices();
-      const url = await services.photos.uploadPhoto(userId, getDraftPhotoPath(directory, id), {
-        signal,
-        onProgress: (fraction) => setProgress({ id, fraction }),
-      });
-      unsubmittedUrls.current.add(url);
-      updatePhotos((current) =>
-        current.map((photo) =>
-          photo.id === id ? { ...photo, url, uploadedAt: new Date() } : photo,
-        ),
-      );
-    } catch (cause) {
-      if (signal.aborted) return;
-      const error = toAppError(cause);
-      setProgress(null);
-      setErrorsById((previous) => ({ ...previous, [id]: error }));
-    }
-  });
+  const uploadPhoto = useEffectEvent(
+    async (services: LazyServices, id: string, signal: AbortSignal) => {
+      try {
+        const url = await services.photos.uploadPhoto(userId, getDraftPhotoPath(directory, id), {
+          signal,
+          onProgress: (fraction) => setProgress({ id, fraction }),
+        });
+        unsubmittedUrls.current.add(url);
+        updatePhotos((current) =>
+          current.map((photo) =>
+            photo.id === id ? { ...photo, url, uploadedAt: new Date() } : photo,
+          ),
+        );
+      } catch (cause) {
+        if (signal.aborted) return;
+        const error = toAppError(cause);
+        setProgress(null);
+        setErrorsById((previous) => ({ ...previous, [id]: error }));
+      }
+    },
+  );
 
   useEffect(() => {
     if (!activeId) return;
-    const controller = new AbortController();
-    void uploadPhoto(activeId, controller.signal);
-    return () => controller.abort();
+    return subscribeWhenLoaded((services) => {
+      const controller = new AbortController();
+      void uploadPhoto(services, activeId, controller.signal);
+      return () => controller.abort();
+    });
   }, [activeId]);
 
   useEffect(() => useOnline.subscribe((isOnline) => isOnline && setErrorsById({})), []);
