@@ -4,6 +4,7 @@ import { PROJECT_ID } from '@/dev/stack/ports';
 import { TestBackend } from './TestBackend';
 import { signIn } from './signIn';
 import { TEST_STACK_CONFIG } from './testStackConfig';
+import { trackFirestoreChannels } from './trackFirestoreChannels';
 
 export { expect };
 
@@ -18,11 +19,13 @@ export const test = base.extend<{ openPage: OpenPage }, { backend: TestBackend }
   backend: [({}, use) => use(new TestBackend(TEST_STACK_CONFIG, PROJECT_ID)), { scope: 'worker' }],
 
   async openPage({ browser }, use) {
-    const pages: Page[] = [];
+    const cleanups: (() => Promise<void>)[] = [];
     const pageErrors: Error[] = [];
     await use(async (user, path = '/', options) => {
-      const page = await (await browser.newContext(options)).newPage();
-      pages.push(page);
+      const context = await browser.newContext(options);
+      const terminateChannels = trackFirestoreChannels(context);
+      cleanups.push(() => context.close().then(terminateChannels));
+      const page = await context.newPage();
       page.on('pageerror', (error) => pageErrors.push(error));
       if (user) {
         await page.goto('/welcome');
@@ -31,7 +34,7 @@ export const test = base.extend<{ openPage: OpenPage }, { backend: TestBackend }
       if (!user || path !== '/') await page.goto(path);
       return page;
     });
-    await Promise.all(pages.map((page) => page.context().close()));
+    await Promise.all(cleanups.map((runCleanup) => runCleanup()));
     expect(pageErrors).toEqual([]);
   },
 });
