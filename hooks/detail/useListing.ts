@@ -3,7 +3,12 @@ import { useCurrentUserId } from '../account/useSession';
 import { type Loadable, useSubscription } from '../core/useSubscription';
 
 /** Subscribes to listing `id`. The data is null if it is missing or not readable by this user. */
-export const useListing = (id: string): Loadable<Listing | null> =>
-  useSubscription(`listing ${id} for ${useCurrentUserId()}`, ({ detail }, observer) =>
-    detail.watchListing(id, observer),
+export function useListing(id: string): Loadable<Listing | null> {
+  // The user id is not part of the key, so signing in resubscribes without unmounting the screen.
+  const userId = useCurrentUserId();
+  return useSubscription(
+    `listing ${id}`,
+    ({ detail }, observer) => detail.watchListing(id, observer),
+    userId,
   );
+}
