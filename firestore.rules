@@ -114,7 +114,8 @@ service cloud.firestore {
           && ((name == 'messages' && isWithinRateLimit(60))
             || (name == 'offers' && isWithinRateLimit(10))
             || (name == 'savedWatches' && isWithinTotalLimit(name, 500))
-            || (name == 'savedSearches' && isWithinTotalLimit(name, 50)));
+            || (name == 'savedSearches' && isWithinTotalLimit(name, 50))
+            || (name == 'blocks' && isWithinTotalLimit(name, 1000)));
       }
     }
 
@@ -164,8 +165,9 @@ service cloud.firestore {
       allow read: if isUser(resource.data.userId);
     }
 
+    // A report identifies its reporter, so a moderator cannot read one about themselves.
     match /reports/{id} {
-      allow read: if isModerator();
+      allow read: if isModerator() && resource.data.targetUserId != getUserId();
     }
 
     match /moderationLog/{id} {
@@ -236,15 +238,15 @@ service cloud.firestore {
     match /blocks/{id} {
       allow get: if request.auth != null && getUserId() in id.split('_');
       allow list: if isUser(resource.data.blockerId);
-      // `update` makes a retry idempotent.
-      allow create, update: if isMember()
+      allow create: if isMember() && isCountedInQuota('blocks', id)
         && hasExactFields(getNewData(), ['blockerId', 'blockedId', 'createdAt'])
         && getNewData().blockerId == getUserId()
         && getNewData().blockedId != getUserId()
         && id == getUserId() + '_' + getNewData().blockedId
         && exists(getPath('users', getNewData().blockedId))
         && getNewData().createdAt == request.time;
-      allow delete: if isUser(id.split('_')[0]) && isMember();
+      allow delete: if isUser(resource.data.blockerId) && isMember()
+        && isCountedInQuota('blocks', id);
     }
 
     function isParty(parties) {
@@ -281,9 +283,16 @@ service cloud.firestore {
           && isOnSale(listing);
       }
 
+      // The same batch counts a message or an offer of this conversation in quota `name`.
+      function isOpenedWith(name) {
+        let quota = getAfter(getQuotaPath(name)).data;
+        return quota.usedAt == request.time && quota.usedFor.matches(conversationId + '_[^_]+');
+      }
+
       allow get: if isConversationBuyer(conversationId) || isParty(resource.data);
       allow list: if isParty(resource.data) || getUserId() in resource.data.unreadFor;
-      allow create: if isValidHeader(getNewData()) && canContact(getNewData());
+      allow create: if isValidHeader(getNewData()) && canContact(getNewData())
+        && (isOpenedWith('offers') || isOpenedWith('messages'));
       // A no-op merge lets the buyer include the header in a batch without reading it first.
       allow update: if isUser(resource.data.buyerId) && isMember() && isUpdateLimitedTo([]);
 

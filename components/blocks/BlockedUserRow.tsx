@@ -19,7 +19,7 @@ export function BlockedUserRow({ userId }: { userId: string }) {
       <Row gap="ms">
         <Avatar name={profile?.displayName ?? null} />
         <Stack fill>
-          <ProfileName profile={profile} />
+          <ProfileName profile={profile} lineCount={3} />
         </Stack>
         <Button
           variant="outlined"

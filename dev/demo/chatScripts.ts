@@ -2,7 +2,7 @@ import type { Party } from '@/domain/chat/parties';
 import type { Account } from '../seed/addUser';
 import type { DemoContext } from './types';
 
-export type ChatStep =
+type ChatStep =
   | { from: Party; text: string }
   /** An offer of `priceRatio` times the asking price, and the other party's answer, if any. */
   | { from: Party; priceRatio: number; note?: string; answer?: 'accept' | 'counter' | 'decline' };

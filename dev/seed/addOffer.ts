@@ -12,7 +12,7 @@ import { addMessage } from './addMessage';
 
 /**
  * Writes an already processed offer, which causes no alert, and its message. By default it is the
- * buyer's and pending. `status: 'accepted'` also sets the listing's `dealOfferId`.
+ * buyer's and pending. `status: 'accepted'` also sets the listing's `hasDeal`.
  */
 export async function addOffer(
   server: Server,
@@ -44,7 +44,7 @@ export async function addOffer(
     tx.set(getOffersCollection(db).doc(newOffer.id), newOffer);
     tx.update(conversationRef, { latestOffer: summarizeOffer(newOffer) });
     if (listing && newOffer.status === 'accepted')
-      writeListing(server, tx, listing, { ...listing, dealOfferId: newOffer.id });
+      writeListing(server, tx, listing, { ...listing, hasDeal: true });
     return newOffer;
   });
 

@@ -1,7 +1,7 @@
 import type { User } from '../account/types';
 import { AppError } from '../errors/AppError';
 
-export interface ContactState {
+interface ContactState {
   /** Null for a deleted account, undefined while unknown. */
   counterpart: Pick<User, 'suspended'> | null | undefined;
   isBlockedByUser: boolean;

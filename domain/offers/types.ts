@@ -6,7 +6,7 @@ export type OfferStatus = 'pending' | 'accepted' | 'declined' | 'withdrawn' | 'e
 export type OfferAction = 'accept' | 'counter' | 'decline' | 'withdraw' | 'cancelDeal';
 
 /** Transitions that the server applies in reaction to the clock or to another document. */
-export type SystemTransition = 'expire' | 'cutPrice' | 'acceptOther' | 'closeListing' | 'block';
+type SystemTransition = 'expire' | 'cutPrice' | 'acceptOther' | 'closeListing' | 'block';
 
 export type OfferTransition = OfferAction | SystemTransition;
 

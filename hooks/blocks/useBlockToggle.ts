@@ -1,7 +1,4 @@
-import { MAX_BLOCK_COUNT } from '@/domain/blocks/limits';
-import { AppError } from '@/domain/errors/AppError';
 import { isolate } from '@/domain/language/bidi';
-import { formatNumber } from '@/domain/money/formatShekels';
 import { requireSignIn } from '../account/requireSignIn';
 import { useAction } from '../core/useAction';
 import { useT } from '../language/useLanguage';
@@ -12,13 +9,10 @@ import { useBlockedIds } from './useBlockedIds';
 /** Blocks `targetId` after confirmation, or unblocks them if they are blocked. */
 export function useBlockToggle(targetId: string, targetName: string) {
   const t = useT();
-  const blockedIds = useBlockedIds();
-  const isBlocked = blockedIds.has(targetId);
+  const isBlocked = useBlockedIds().has(targetId);
   const name = isolate(targetName);
 
   const block = useAction(async ({ blocks }, userId: string) => {
-    if (blockedIds.size >= MAX_BLOCK_COUNT)
-      throw new AppError('blocks.errors.limit', { max: formatNumber(MAX_BLOCK_COUNT) });
     await blocks.blockUser(userId, targetId);
     showSuccess(t('blocks.blocked', { name }));
   }, showError);

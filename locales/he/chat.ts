@@ -3,7 +3,7 @@ import type { Hebrew } from '../types';
 export const chat: Hebrew<'chat'> = {
   title: 'שיחה',
   chat: 'צ׳אט',
-  filters: { all: 'הכול', buying: 'קנייה', selling: 'מכירה', offers: 'הצעות פתוחות' },
+  filters: { all: 'הכול', buying: 'קנייה', selling: 'מכירה', offers: 'הצעות' },
   empty: {
     all: {
       title: 'עדיין אין שיחות',

@@ -1,18 +1,16 @@
 import {
   collection,
-  deleteDoc,
   doc,
   type Firestore,
   limit,
   orderBy,
   query,
   serverTimestamp,
-  setDoc,
   where,
 } from 'firebase/firestore';
 import { MAX_BLOCK_COUNT } from '@/domain/blocks/limits';
 import { createPairId } from '@/domain/storage/ids';
-import { rethrowFirebaseError } from '../firebase/mapFirebaseError';
+import { createCountedDocument, deleteCountedDocument } from '../firebase/countedDocuments';
 
 export const getBlockRef = (db: Firestore, blockerId: string, blockedId: string) =>
   doc(db, 'blocks', createPairId(blockerId, blockedId));
@@ -26,9 +24,12 @@ export const queryBlocks = (db: Firestore, blockerId: string) =>
   );
 
 export function blockUser(db: Firestore, blockerId: string, blockedId: string): Promise<void> {
+  const id = createPairId(blockerId, blockedId);
   const block = { blockerId, blockedId, createdAt: serverTimestamp() };
-  return setDoc(getBlockRef(db, blockerId, blockedId), block).catch(rethrowFirebaseError);
+  return createCountedDocument(db, { collectionName: 'blocks', id, userId: blockerId }, block);
 }
 
-export const unblockUser = (db: Firestore, blockerId: string, blockedId: string): Promise<void> =>
-  deleteDoc(getBlockRef(db, blockerId, blockedId)).catch(rethrowFirebaseError);
+export function unblockUser(db: Firestore, blockerId: string, blockedId: string): Promise<void> {
+  const id = createPairId(blockerId, blockedId);
+  return deleteCountedDocument(db, { collectionName: 'blocks', id, userId: blockerId });
+}

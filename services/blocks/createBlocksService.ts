@@ -2,7 +2,6 @@ import type { Block } from '@/domain/blocks/types';
 import type { Observer } from '@/types/Observer';
 import type { Backend } from '../firebase/connectBackend';
 import { watchDocument, watchQuery } from '../firebase/documents';
-import { waitForWrite } from '../firebase/waitForWrite';
 import { blockUser, getBlockRef, queryBlocks, unblockUser } from './blockDocuments';
 
 export const createBlocksService = ({ db }: Backend) => ({
@@ -11,8 +10,6 @@ export const createBlocksService = ({ db }: Backend) => ({
   watchBlock: (blockerId: string, blockedId: string, observer: Observer<Block | null>) =>
     watchDocument(getBlockRef(db, blockerId, blockedId), observer),
 
-  blockUser: (blockerId: string, blockedId: string) =>
-    waitForWrite(blockUser(db, blockerId, blockedId)),
-  unblockUser: (blockerId: string, blockedId: string) =>
-    waitForWrite(unblockUser(db, blockerId, blockedId)),
+  blockUser: (blockerId: string, blockedId: string) => blockUser(db, blockerId, blockedId),
+  unblockUser: (blockerId: string, blockedId: string) => unblockUser(db, blockerId, blockedId),
 });

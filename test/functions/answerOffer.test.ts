@@ -39,7 +39,12 @@ describe('accept', () => {
   test('records the deal on a listing that stays active', async () => {
     await answerOffer(seller, 'accept');
     expect(await readOffer()).toMatchObject({ status: 'accepted' });
-    expect(await readListing()).toMatchObject({ status: 'active', dealOfferId: offer.id });
+    expect(await readListing()).toMatchObject({ status: 'active', hasDeal: true });
+  });
+
+  test('does not name the buyer in the public listing', async () => {
+    await answerOffer(seller, 'accept');
+    expect(JSON.stringify(await readListing())).not.toContain(buyer.id);
   });
 
   test('declines the other pending offers', async () => {
@@ -53,9 +58,6 @@ describe('accept', () => {
     await Promise.allSettled(offerIds.map((id) => answerOffer(seller, 'accept', id)));
     const offers = await backend.readCollection('offers');
     expect(offers.map(({ status }) => status).sort()).toEqual(['accepted', 'declined']);
-    expect(await readOffer((await readListing()).dealOfferId)).toMatchObject({
-      status: 'accepted',
-    });
   });
 
   test('a repeated call changes nothing', async () => {
@@ -88,7 +90,7 @@ describe('accept', () => {
   test('succeeds while the listing is paused', async () => {
     await updateListing({ status: 'paused' });
     await answerOffer(seller, 'accept');
-    expect(await readListing()).toMatchObject({ status: 'paused', dealOfferId: offer.id });
+    expect(await readListing()).toMatchObject({ status: 'paused', hasDeal: true });
   });
 
   test.each([
@@ -179,7 +181,7 @@ describe('cancelDeal', () => {
   test.each(['buyer', 'seller'])('the %s can cancel', async (party) => {
     await answerOffer({ buyer, seller }[party], 'cancelDeal');
     expect(await readOffer()).toMatchObject({ status: 'withdrawn', changedBy: party });
-    expect(await readListing()).toMatchObject({ dealOfferId: null });
+    expect(await readListing()).toMatchObject({ hasDeal: false });
   });
 
   test('alerts the other party', async () => {

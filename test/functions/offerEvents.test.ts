@@ -106,7 +106,7 @@ describe('closeOffersOfUser', () => {
     await acceptOffer();
     await closeOffersOfUser(backend.server, buyer.id);
     expect(await readOffer()).toMatchObject({ transition: 'cancelDeal' });
-    expect((await getListingRef().get()).get('dealOfferId')).toBeNull();
+    expect((await getListingRef().get()).get('hasDeal')).toBe(false);
   });
 
   test('keeps the deal of a sold listing', async () => {

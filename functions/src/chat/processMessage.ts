@@ -8,7 +8,8 @@ import { getUsersCollection } from '../account/collections';
 import { sendPush } from '../alerts/sendPush';
 import { hasBlockBetween } from '../blocks/hasBlockBetween';
 import type { Job, Trigger } from '../core/area';
-import { paginateQuery, readDocument } from '../core/documents';
+import { readDocument } from '../core/documents';
+import { processDocuments } from '../core/processDocuments';
 import type { Server } from '../core/server';
 import { getConversationsCollection, getMessagesCollection, getMessagesGroup } from './collections';
 
@@ -75,7 +76,6 @@ export const retryUnprocessedMessages: Job = {
   schedule: 'every 5 minutes',
   async run(server) {
     const query = getMessagesGroup(server.db).where('isProcessed', '==', false).orderBy('sentAt');
-    for await (const messages of paginateQuery(query))
-      for (const message of messages) await processMessage(server, message);
+    await processDocuments(query, (message) => processMessage(server, message));
   },
 };

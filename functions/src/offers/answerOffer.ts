@@ -45,7 +45,7 @@ async function acceptOffer(server: Server, tx: Transaction, context: AnswerConte
   await assertCounterpartIsActive(server, tx, context);
   if (listing?.status !== 'active' && listing?.status !== 'paused')
     throw new AppError('offers.errors.notOnSale');
-  if (listing.dealOfferId) throw new AppError('offers.errors.otherDeal');
+  if (listing.hasDeal) throw new AppError('offers.errors.otherDeal');
   const pendingQuery = queryPendingOffers(server.db).where('listingId', '==', listing.id);
   const pendingOffers = await readDocuments(pendingQuery.limit(MAX_DECLINED_OFFER_COUNT), tx);
 
@@ -53,7 +53,7 @@ async function acceptOffer(server: Server, tx: Transaction, context: AnswerConte
   for (const { id } of pendingOffers.filter((other) => other.id !== offer.id))
     tx.update(offers.doc(id), buildTransitionUpdate('acceptOther', null));
   tx.update(offers.doc(offer.id), buildTransitionUpdate('accept', party));
-  writeListing(server, tx, listing, { ...listing, dealOfferId: offer.id });
+  writeListing(server, tx, listing, { ...listing, hasDeal: true });
 }
 
 async function counterOffer(

@@ -15,6 +15,5 @@ export function cancelDeal(
 ): void {
   const ref = getOffersCollection(server.db).doc(offer.id);
   tx.update(ref, buildTransitionUpdate('cancelDeal', party));
-  if (listing?.dealOfferId === offer.id)
-    writeListing(server, tx, listing, { ...listing, dealOfferId: null });
+  if (listing?.hasDeal) writeListing(server, tx, listing, { ...listing, hasDeal: false });
 }

@@ -8,7 +8,8 @@ import {
 import type { Offer } from '@/domain/offers/types';
 import { hasBlockBetween } from '../blocks/hasBlockBetween';
 import type { Job, Trigger } from '../core/area';
-import { paginateQuery, readDocument } from '../core/documents';
+import { readDocument } from '../core/documents';
+import { processDocuments } from '../core/processDocuments';
 import type { Server } from '../core/server';
 import { getListingsCollection } from '../listings/collections';
 import { getOffersCollection, queryPendingOffers } from './collections';
@@ -33,10 +34,8 @@ function closeOfferIfDue({ db, now }: Server, offerId: string): Promise<void> {
 }
 
 /** Applies the due system transition, if any, to each offer that `query` returns. */
-export async function closeDueOffers(server: Server, query: Query<Offer>): Promise<void> {
-  for await (const offers of paginateQuery(query))
-    for (const { id } of offers) await closeOfferIfDue(server, id);
-}
+export const closeDueOffers = (server: Server, query: Query<Offer>): Promise<void> =>
+  processDocuments(query, ({ id }) => closeOfferIfDue(server, id));
 
 export const closeOffersOfListing: Trigger<Listing> = {
   document: 'listings/{id}',

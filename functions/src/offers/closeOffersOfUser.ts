@@ -1,6 +1,7 @@
 import type { Party } from '@/domain/chat/parties';
 import { buildTransitionUpdate } from '@/domain/offers/lifecycle';
-import { paginateQuery, readDocument } from '../core/documents';
+import { readDocument } from '../core/documents';
+import { processDocuments } from '../core/processDocuments';
 import type { Server } from '../core/server';
 import { getListingsCollection } from '../listings/collections';
 import { cancelDeal } from './cancelDeal';
@@ -28,7 +29,6 @@ export async function closeOffersOfUser(server: Server, userId: string): Promise
     const query = getOffersCollection(server.db)
       .where(`${party}Id`, '==', userId)
       .where('status', 'in', ['pending', 'accepted']);
-    for await (const offers of paginateQuery(query))
-      for (const { id } of offers) await closeOffer(server, id, party);
+    await processDocuments(query, ({ id }) => closeOffer(server, id, party));
   }
 }

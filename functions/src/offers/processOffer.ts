@@ -8,7 +8,8 @@ import { sendAlert } from '../alerts/sendAlert';
 import { hasBlockBetween } from '../blocks/hasBlockBetween';
 import { getConversationsCollection } from '../chat/collections';
 import type { Job, Trigger } from '../core/area';
-import { paginateQuery, readDocument } from '../core/documents';
+import { readDocument } from '../core/documents';
+import { processDocuments } from '../core/processDocuments';
 import type { Server } from '../core/server';
 import { getOffersCollection } from './collections';
 
@@ -66,7 +67,6 @@ export const retryUnprocessedOffers: Job = {
   schedule: 'every 5 minutes',
   async run(server) {
     const query = getOffersCollection(server.db).where('isProcessed', '==', false);
-    for await (const offers of paginateQuery(query))
-      for (const offer of offers) await processOffer(server, offer);
+    await processDocuments(query, (offer) => processOffer(server, offer));
   },
 };
