@@ -10,7 +10,6 @@ import {
 } from 'firebase/firestore';
 import { AppError, hasErrorCode } from '@/domain/errors/AppError';
 import { isolate } from '@/domain/language/bidi';
-import type { Listing } from '@/domain/listings/types';
 import { SAVED_LIMITS } from '@/domain/saved/limits';
 import type {
   SavedSearch,
@@ -21,11 +20,12 @@ import type {
 } from '@/domain/saved/types';
 import { createPairId } from '@/domain/storage/ids';
 import type { Observer } from '@/types/Observer';
+import { readListing } from '../chat/readListing';
 import type { Backend } from '../firebase/connectBackend';
-import { readDocument, watchQuery } from '../firebase/documents';
+import { createCountedDocument, deleteCountedDocument } from '../firebase/countedDocuments';
+import { watchQuery } from '../firebase/documents';
 import { rethrowFirebaseError } from '../firebase/mapFirebaseError';
 import { waitForWrite } from '../firebase/waitForWrite';
-import { createCountedDocument, deleteCountedDocument } from './countedDocuments';
 
 export function createSavedService({ db }: Pick<Backend, 'db'>) {
   const buildOwnerQuery = (path: string, userId: string, timeField: string, maxCount: number) =>
@@ -77,11 +77,6 @@ export function createSavedService({ db }: Pick<Backend, 'db'>) {
     deleteSearch: ({ id, userId }: Pick<SavedSearch, 'id' | 'userId'>) =>
       deleteCountedDocument(db, { collectionName: 'savedSearches', id, userId }),
 
-    /** Resolves to null if the listing is deleted or not readable by this user. */
-    readListing: (id: string) =>
-      readDocument<Listing>(doc(db, 'listings', id)).catch((error) => {
-        if (hasErrorCode(error, 'common.errors.forbidden')) return null;
-        throw error;
-      }),
+    readListing: (id: string) => readListing(db, id),
   };
 }
