@@ -1,10 +1,10 @@
 import type { Listing } from '@/domain/listings/types';
 import type { SavedWatch } from '@/domain/saved/types';
 import { readDocument } from '../core/documents';
+import { processDocumentsConcurrently } from '../core/processDocuments';
 import type { Server } from '../core/server';
 import { getSavedWatchesCollection } from '../saved/collections';
 import { hasBlockedSeller } from './hasBlockedSeller';
-import { processDocuments } from './processDocuments';
 import { type AlertInput, prepareAlert, pushAlert } from './sendAlert';
 
 const isNewLow = (watch: SavedWatch, { priceIls }: Listing) =>
@@ -38,7 +38,7 @@ export function alertPriceDrops(server: Server, listing: Listing): Promise<void>
   const watches = getSavedWatchesCollection(server.db)
     .where('listingId', '==', listing.id)
     .where('priceAtSaveIls', '>', listing.priceIls);
-  return processDocuments(watches, async (watch) => {
+  return processDocumentsConcurrently(watches, async (watch) => {
     if (watch.userId !== listing.sellerId && isNewLow(watch, listing))
       await alertSaver(server, watch.id, listing);
   });

@@ -5,10 +5,10 @@ import type { SavedSearch } from '@/domain/saved/types';
 import { listingKeys } from '@/domain/search/alertKeys';
 import { createPairId } from '@/domain/storage/ids';
 import { readDocument } from '../core/documents';
+import { processDocumentsConcurrently } from '../core/processDocuments';
 import type { Server } from '../core/server';
 import { getSavedSearchesCollection } from '../saved/collections';
 import { getSearchMatchesCollection } from './collections';
-import { processDocuments } from './processDocuments';
 import { getNextAlertTime, sendPendingMatches } from './sendPendingMatches';
 
 /** Selects a superset of the saved searches that match `listing`. */
@@ -36,7 +36,7 @@ export function alertSearchMatches(
   listing: Listing,
   checkpoint: ListingCheckpoint | null,
 ): Promise<void> {
-  return processDocuments(buildCandidateQuery(server.db, listing), async (search) => {
+  return processDocumentsConcurrently(buildCandidateQuery(server.db, listing), async (search) => {
     if (isNewMatch(search, listing, checkpoint)) await enqueueMatch(server, search, listing.id);
   });
 }

@@ -1,6 +1,6 @@
+import { processDocumentsConcurrently } from '../core/processDocuments';
 import type { Server } from '../core/server';
 import { getSearchMatchesCollection } from './collections';
-import { processDocuments } from './processDocuments';
 
 export function deleteSearchMatches(
   { db }: Server,
@@ -8,5 +8,7 @@ export function deleteSearchMatches(
   value: string,
 ): Promise<void> {
   const matches = getSearchMatchesCollection(db);
-  return processDocuments(matches.where(field, '==', value), ({ id }) => matches.doc(id).delete());
+  return processDocumentsConcurrently(matches.where(field, '==', value), ({ id }) =>
+    matches.doc(id).delete(),
+  );
 }

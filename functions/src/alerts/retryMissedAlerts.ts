@@ -2,12 +2,12 @@ import type { CollectionReference } from 'firebase-admin/firestore';
 import { after, MINUTE } from '@/domain/time/durations';
 import type { Job } from '../core/area';
 import { readDocument } from '../core/documents';
+import { processDocuments } from '../core/processDocuments';
 import type { Server } from '../core/server';
 import { getListingsCollection } from '../listings/collections';
 import { getSavedSearchesCollection } from '../saved/collections';
 import { getAlertCursorsCollection } from './collections';
 import { indexSearch } from './indexSavedSearch';
-import { processDocuments } from './processDocuments';
 import { processListingChange } from './processListingChange';
 
 /** A write can commit later than the timestamp that it stores. */
@@ -25,9 +25,7 @@ async function processSinceCursor<T>(
   const since = (await readDocument(cursorRef))?.processedUntil ?? new Date(0);
   const changedDocuments = collection.where(timeField, '>=', since);
   // Concurrent listings would contend for the saved searches that they all match.
-  await processDocuments(changedDocuments, (document) => processDocument(server, document), {
-    concurrency: 1,
-  });
+  await processDocuments(changedDocuments, (document) => processDocument(server, document));
   await cursorRef.set({ processedUntil });
 }
 

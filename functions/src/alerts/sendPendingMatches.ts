@@ -4,7 +4,8 @@ import type { SavedSearch } from '@/domain/saved/types';
 import { matchesCriteria } from '@/domain/search/matchesCriteria';
 import { after } from '@/domain/time/durations';
 import type { Job } from '../core/area';
-import { paginateQuery, readDocument, readDocuments } from '../core/documents';
+import { readDocument, readDocuments } from '../core/documents';
+import { processDocuments } from '../core/processDocuments';
 import type { Server } from '../core/server';
 import { getListingsCollection } from '../listings/collections';
 import { getSavedSearchesCollection } from '../saved/collections';
@@ -70,9 +71,11 @@ export const sendDueMatches: Job = {
     const dueMatches = getSearchMatchesCollection(server.db)
       .where('isPending', '==', true)
       .where('dueAt', '<=', server.now());
-    for await (const page of paginateQuery(dueMatches)) {
-      for (const savedSearchId of new Set(page.map((match) => match.savedSearchId)))
-        await sendPendingMatches(server, savedSearchId);
-    }
+    const processedSearchIds = new Set<string>();
+    await processDocuments(dueMatches, async ({ savedSearchId }) => {
+      if (processedSearchIds.has(savedSearchId)) return;
+      processedSearchIds.add(savedSearchId);
+      await sendPendingMatches(server, savedSearchId);
+    });
   },
 };

@@ -1,8 +1,8 @@
 import type { Query, Transaction } from 'firebase-admin/firestore';
-import pMap from 'p-map';
 import type { OwnedListing } from '@/domain/listings/review';
 import type { Job, Trigger } from '../core/area';
-import { readDocument, readDocuments } from '../core/documents';
+import { readDocument } from '../core/documents';
+import { processDocuments } from '../core/processDocuments';
 import type { Server } from '../core/server';
 import { getFingerprintsCollection } from '../photos/fingerprintStore';
 import {
@@ -14,8 +14,6 @@ import {
 import { readListingWithReview } from './ownedListing';
 import { deleteUnusedSellerPhotos } from './unusedPhotos';
 import { writeListing } from './writeListing';
-
-const RETRY_BATCH_SIZE = 100;
 
 /** Replaces a listing and its review with a tombstone that schedules the remaining cleanup. */
 export function writeDeletion(
@@ -71,14 +69,8 @@ export const cleanUpDeletedListing: Trigger<DeletedListing> = {
 export const retryListingCleanups: Job = {
   schedule: 'every 60 minutes',
   async run(server) {
-    const tombstones = await readDocuments(
-      getDeletedListingsCollection(server.db)
-        .where('pendingCleanup.sellerId', '!=', null)
-        .limit(RETRY_BATCH_SIZE),
-    );
-    await pMap(tombstones, ({ id }) => finishCleanup(server, id), {
-      concurrency: 1,
-      stopOnError: false,
-    });
+    const tombstones = getDeletedListingsCollection(server.db);
+    const query = tombstones.where('pendingCleanup.sellerId', '!=', null);
+    await processDocuments(query, ({ id }) => finishCleanup(server, id));
   },
 };

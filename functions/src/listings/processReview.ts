@@ -1,15 +1,15 @@
-import pMap from 'p-map';
+import type { Query } from 'firebase-admin/firestore';
 import type { ListingReview } from '@/domain/listings/review';
 import { sendAlert } from '../alerts/sendAlert';
 import type { Job, Trigger } from '../core/area';
-import { readDocument, readDocuments } from '../core/documents';
+import { readDocument } from '../core/documents';
+import { processDocuments } from '../core/processDocuments';
 import type { Server } from '../core/server';
 import { checkRevision } from './checkRevision';
 import { getListingsCollection, getReviewRef, getReviewsGroup } from './collections';
 import { readListingWithReview } from './ownedListing';
 import { writeVerdict } from './writeVerdict';
 
-const RETRY_BATCH_SIZE = 200;
 const RETRY_CONCURRENCY = 4;
 
 /** The check runs outside the transaction, which discards the result if `review` has changed. */
@@ -56,15 +56,17 @@ export const reviewListing: Trigger<ListingReview> = {
   run: (server, { id }) => processReview(server, id),
 };
 
+const processReviews = (server: Server, query: Query<ListingReview>) =>
+  processDocuments(query, ({ listingId }) => processReview(server, listingId), RETRY_CONCURRENCY);
+
 export const retryListingReviews: Job = {
   schedule: 'every 5 minutes',
   async run(server) {
-    const reviews = getReviewsGroup(server.db).limit(RETRY_BATCH_SIZE);
-    const unchecked = await readDocuments(reviews.where('verdict', '==', 'unchecked'));
-    const unsent = await readDocuments(reviews.where('pendingAlert', '!=', null));
-    await pMap([...unchecked, ...unsent], ({ listingId }) => processReview(server, listingId), {
-      concurrency: RETRY_CONCURRENCY,
-      stopOnError: false,
-    });
+    const reviews = getReviewsGroup(server.db);
+    try {
+      await processReviews(server, reviews.where('verdict', '==', 'unchecked'));
+    } finally {
+      await processReviews(server, reviews.where('pendingAlert', '!=', null));
+    }
   },
 };

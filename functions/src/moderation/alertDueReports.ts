@@ -4,7 +4,8 @@ import { after } from '@/domain/time/durations';
 import { getUsersCollection } from '../account/collections';
 import { sendAlert } from '../alerts/sendAlert';
 import type { Job } from '../core/area';
-import { paginateQuery, readDocuments } from '../core/documents';
+import { readDocuments } from '../core/documents';
+import { processDocuments } from '../core/processDocuments';
 import type { Server } from '../core/server';
 import { getReportsCollection } from './collections';
 
@@ -13,7 +14,8 @@ async function readModeratorIds({ db }: Server): Promise<string[]> {
   return moderators.filter(({ suspended }) => !suspended).map(({ id }) => id);
 }
 
-async function alertModerators(server: Server, report: Report, moderatorIds: string[]) {
+async function alertModerators(server: Server, report: Report) {
+  const moderatorIds = await readModeratorIds(server);
   const recipientIds = moderatorIds.filter((id) => id !== report.targetUserId);
   for (const userId of recipientIds) {
     await sendAlert(server, {
@@ -32,9 +34,6 @@ export const alertDueReports: Job = {
       .where('status', '==', 'open')
       .where('isDueAlertSent', '==', false)
       .where('dueAt', '<=', after(server.now(), URGENT_THRESHOLD_MS));
-    for await (const reports of paginateQuery(query)) {
-      const moderatorIds = await readModeratorIds(server);
-      for (const report of reports) await alertModerators(server, report, moderatorIds);
-    }
+    await processDocuments(query, (report) => alertModerators(server, report));
   },
 };

@@ -4,9 +4,9 @@ import { sendAlert } from '../alerts/sendAlert';
 import { sendPush } from '../alerts/sendPush';
 import type { Job } from '../core/area';
 import { readDocument } from '../core/documents';
+import { processDocuments } from '../core/processDocuments';
 import type { Server } from '../core/server';
 import { getModerationLogCollection, getReportsCollection } from './collections';
-import { processDocuments } from './processDocuments';
 import { syncSuspension } from './suspension';
 
 function buildTargetAlert({ action, targetId: listingId, reason }: LogEntry): AlertContent | null {

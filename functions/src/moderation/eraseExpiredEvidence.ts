@@ -1,7 +1,7 @@
 import type { Job } from '../core/area';
+import { processDocuments } from '../core/processDocuments';
 import type { Server } from '../core/server';
 import { getReportsCollection } from './collections';
-import { processDocuments } from './processDocuments';
 import { getEvidenceDirectory } from './evidencePhotos';
 
 /** Updates the report last, so that the next run repeats an interrupted erasure. */

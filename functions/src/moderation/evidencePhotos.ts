@@ -3,9 +3,9 @@ import type { ServerMediaStore } from '@/domain/media/MediaStore';
 import type { Evidence, Report } from '@/domain/moderation/types';
 import type { Job, Trigger } from '../core/area';
 import { readDocument } from '../core/documents';
+import { processDocuments } from '../core/processDocuments';
 import type { Server } from '../core/server';
 import { getReportsCollection } from './collections';
-import { processDocuments } from './processDocuments';
 
 export const getEvidenceDirectory = (reportId: string): string => `evidence/${reportId}/`;
 

@@ -1,7 +1,8 @@
 import type { Sale } from '@/domain/sales/types';
 import { israelDay } from '@/domain/time/israel';
 import type { Job, Trigger } from '../core/area';
-import { paginateQuery, readDocument } from '../core/documents';
+import { readDocument } from '../core/documents';
+import { processDocuments } from '../core/processDocuments';
 import { getSalesCollection } from '../sales/collections';
 import { getIndexModelsCollection } from './collections';
 import { rebuildModelIndex } from './rebuildModelIndex';
@@ -20,10 +21,7 @@ export const indexPendingSales: Job = {
   schedule: 'every 15 minutes',
   async run(server) {
     const query = getSalesCollection(server.db).where('isIndexed', '==', false);
-    for await (const sales of paginateQuery(query)) {
-      const modelKeys = new Set(sales.map(({ modelKey }) => modelKey));
-      for (const modelKey of modelKeys) await rebuildModelIndex(server, modelKey);
-    }
+    await processDocuments(query, ({ id }) => indexSale.run(server, { id }));
   },
 };
 
@@ -33,8 +31,6 @@ export const refreshTrends: Job = {
   async run(server) {
     const today = israelDay(server.now());
     const query = getIndexModelsCollection(server.db).where('trendDay', '<', today);
-    for await (const models of paginateQuery(query)) {
-      for (const { modelKey } of models) await rebuildModelIndex(server, modelKey);
-    }
+    await processDocuments(query, ({ modelKey }) => rebuildModelIndex(server, modelKey));
   },
 };

@@ -2,9 +2,9 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { getCounterpartId } from '@/domain/chat/parties';
 import type { Conversation } from '@/domain/chat/types';
 import { getDeletionsCollection } from '../account/collections';
-import { processDocuments } from '../alerts/processDocuments';
 import { getConversationsCollection, getMessagesCollection } from '../chat/collections';
 import { readDocument } from '../core/documents';
+import { processDocuments, processDocumentsConcurrently } from '../core/processDocuments';
 import type { Server } from '../core/server';
 import { getDeletedListingsCollection, getListingsCollection } from '../listings/collections';
 import { deleteListingData, writeDeletion } from '../listings/deleteListing';
@@ -26,7 +26,7 @@ export async function closeOffersOnce(server: Server, userId: string): Promise<v
 /** Defers the cleanups to `cleanUpListings`, because each one reads all remaining listings. */
 export function deleteListings(server: Server, userId: string): Promise<void> {
   const query = getListingsCollection(server.db).where('sellerId', '==', userId);
-  return processDocuments(query, ({ id }) =>
+  return processDocumentsConcurrently(query, ({ id }) =>
     server.db.runTransaction(async (tx) => {
       const stored = await readListingWithReview(server.db, id, tx);
       if (stored) writeDeletion(server, tx, stored);
@@ -40,7 +40,7 @@ export function cleanUpListings(server: Server, userId: string): Promise<void> {
     '==',
     userId,
   );
-  return processDocuments(query, ({ id }) => deleteListingData(server, id), { concurrency: 1 });
+  return processDocuments(query, ({ id }) => deleteListingData(server, id));
 }
 
 async function leaveConversation({ db }: Server, conversation: Conversation, userId: string) {
@@ -63,7 +63,7 @@ async function leaveConversation({ db }: Server, conversation: Conversation, use
 export async function leaveConversations(server: Server, userId: string): Promise<void> {
   for (const field of ['buyerId', 'sellerId']) {
     const query = getConversationsCollection(server.db).where(field, '==', userId);
-    await processDocuments(query, (conversation) =>
+    await processDocumentsConcurrently(query, (conversation) =>
       leaveConversation(server, conversation, userId),
     );
   }
@@ -71,7 +71,7 @@ export async function leaveConversations(server: Server, userId: string): Promis
 
 export function anonymizePromotions({ db }: Server, userId: string): Promise<void> {
   const promotions = getPromotionsCollection(db);
-  return processDocuments(promotions.where('sellerId', '==', userId), ({ id }) =>
+  return processDocumentsConcurrently(promotions.where('sellerId', '==', userId), ({ id }) =>
     promotions.doc(id).update({ sellerId: FieldValue.delete(), receiptId: FieldValue.delete() }),
   );
 }

@@ -3,9 +3,9 @@ import { getUserDirectory } from '@/domain/media/paths';
 import { DELETION_RECHECK_PERIOD_MS } from '@/domain/privacy/limits';
 import { after } from '@/domain/time/durations';
 import { type Deletion, getDeletionsCollection } from '../account/collections';
-import { processDocuments } from '../alerts/processDocuments';
 import type { Job, Trigger } from '../core/area';
 import { readDocument } from '../core/documents';
+import { processDocuments } from '../core/processDocuments';
 import type { Server } from '../core/server';
 import { DATA_INVENTORY, type InventoryEntry } from './dataInventory';
 import { deleteQueryResults } from './deleteQueryResults';
@@ -59,6 +59,6 @@ export const finishAccountDeletions: Job = {
   schedule: 'every 15 minutes',
   run(server) {
     const query = getDeletionsCollection(server.db).where('finishedAt', '==', null);
-    return processDocuments(query, ({ id }) => processDeletion(server, id), { concurrency: 1 });
+    return processDocuments(query, ({ id }) => processDeletion(server, id));
   },
 };

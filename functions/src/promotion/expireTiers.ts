@@ -1,6 +1,7 @@
 import { tierAt } from '@/domain/promotion/tierAt';
 import type { Job } from '../core/area';
-import { paginateQuery, readDocument } from '../core/documents';
+import { readDocument } from '../core/documents';
+import { processDocuments } from '../core/processDocuments';
 import type { Server } from '../core/server';
 import { getListingsCollection } from '../listings/collections';
 import { writeListing } from '../listings/writeListing';
@@ -21,8 +22,6 @@ export const expireTiers: Job = {
       '<=',
       server.now(),
     );
-    for await (const listings of paginateQuery(expiredQuery)) {
-      for (const { id } of listings) await resetExpiredTier(server, id);
-    }
+    await processDocuments(expiredQuery, ({ id }) => resetExpiredTier(server, id));
   },
 };
