@@ -28,7 +28,7 @@ export function DeletionConfirmation({ email, busy, onConfirm }: Props) {
 
   return (
     <>
-      <Heading title={t('privacy.confirm.title')} lead={t('privacy.intro.lead')} />
+      <Heading title={t('privacy.confirm.title')} lead={t('privacy.confirm.lead')} />
       <Panel gap="ms">
         <Text variant="strong" direction="ltr">
           {email}

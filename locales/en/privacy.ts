@@ -2,7 +2,7 @@ export const privacy = {
   deleteAccount: 'Delete account',
   intro: {
     title: 'Before you delete your account',
-    lead: "Deletion starts at once and can't be undone.",
+    lead: 'Nothing is deleted until you sign in and confirm.',
   },
   removed: {
     title: 'What is removed',
@@ -18,7 +18,7 @@ export const privacy = {
       'Messages and offers you sent stay in the other person\'s chat under "Deleted user", until they delete their account too.',
     sales:
       'Your sales stay in the price index, and promotions in our records, with nothing that identifies you.',
-    ids: "Other people's alerts and the moderation log may hold an ID number, never your name.",
+    ids: "Other people's alerts and the moderation log may hold an internal code, never your name.",
     evidence:
       'A report keeps its copy of what was reported, which can include your name, photos and messages, until {{evidenceDays}} days after it is resolved.',
   },
@@ -42,6 +42,7 @@ export const privacy = {
   },
   confirm: {
     title: 'Delete this account?',
+    lead: "Deletion starts at once and can't be undone.",
     acknowledge: "I understand that this can't be undone",
     submit: 'Delete my account',
     cancel: 'Keep my account',

@@ -108,6 +108,22 @@ test('a wrong password does not reach the deletion confirmation', async ({ openP
   await expect(getButton(page, 'Delete my account')).toHaveCount(0);
 });
 
+test('shows the deleted state when the response to the request is lost', async ({
+  backend,
+  openPage,
+}) => {
+  const page = await openPage(user, '/delete-account');
+  await page.route('**/call-deleteAccount', async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
+  await getButton(page, 'Continue').click();
+  await expect(page.getByText(user.email)).toBeVisible();
+  await submitPassword(page);
+  await confirmDeletion(page);
+  expect(await readProfile(backend)).toBeNull();
+});
+
 test("deletion removes the account's drafts from the device", async ({ openPage }) => {
   const page = await openPage(user, '/sell');
   const readDeviceStorage = async () =>

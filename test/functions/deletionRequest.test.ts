@@ -1,13 +1,4 @@
-import {
-  deleteDoc,
-  doc,
-  increment,
-  serverTimestamp,
-  setDoc,
-  updateDoc,
-  writeBatch,
-} from 'firebase/firestore';
-import { addBlock } from '@/dev/seed/addBlock';
+import { doc, increment, serverTimestamp, setDoc, updateDoc, writeBatch } from 'firebase/firestore';
 import { addConversation } from '@/dev/seed/addConversation';
 import { addOffer } from '@/dev/seed/addOffer';
 import { addSavedSearch, buildSavedWatch } from '@/dev/seed/addSaved';
@@ -100,8 +91,9 @@ describe('a token issued before the deletion', () => {
     const conversation = await addConversation(server, listing, account.id);
     const offer = await addOffer(server, conversation, 30_000);
     const search = await addSavedSearch(server, account.id, {});
-    await addBlock(server, account.id, blockedUser.id);
     const time = serverTimestamp();
+    const blockId = `${account.id}_${blockedUser.id}`;
+    const block = { blockerId: account.id, blockedId: blockedUser.id, createdAt: time };
     const { id: watchId, ...watch } = buildSavedWatch(account.id, listing, time);
     const { id: messageId, ...message } = buildTextMessage({
       id: 'first',
@@ -124,7 +116,7 @@ describe('a token issued before the deletion', () => {
       savedWatches: () =>
         writeWithQuota(`savedWatches/${watchId}`, watch, 'savedWatches', { usedFor: watchId }),
       savedSearches: () => updateDoc(doc(db, 'savedSearches', search.id), { name: 'Divers' }),
-      blocks: () => deleteDoc(doc(db, `blocks/${account.id}_${blockedUser.id}`)),
+      blocks: () => writeWithQuota(`blocks/${blockId}`, block, 'blocks', { usedFor: blockId }),
       conversations: () =>
         setDoc(doc(db, 'conversations', conversation.id), { buyerId: account.id }, { merge: true }),
       messages: () =>

@@ -57,7 +57,7 @@ export async function createActiveAccount(backend: IsolatedBackend) {
 
   await setEuroRate(server, 4);
   await backend.deliverTriggers();
-  await backend.runJobs('foldCatalogue', 'retryMissedAlerts');
+  await backend.runJobs();
   return {
     user,
     counterpart,

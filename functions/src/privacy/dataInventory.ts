@@ -1,3 +1,4 @@
+import { deleteBlocksAgainstUser } from '../blocks/deleteBlocksAgainstUser';
 import type { Server } from '../core/server';
 import { retryEvidenceCopies } from '../moderation/evidencePhotos';
 import { anonymizeSalesOfUser } from '../sales/anonymizeSalesOfUser';
@@ -150,12 +151,13 @@ export const DATA_INVENTORY: InventoryEntry[] = [
     onDeletion: 'delete',
   },
   // Blocks against the user are the blockers' private data, so they are not exported.
-  { collection: 'blocks', select: selectByFields('blockedId'), onDeletion: 'delete' },
+  { collection: 'blocks', onDeletion: 'delete', runDeletionStep: deleteBlocksAgainstUser },
 
   // The tombstone prevents a still-valid token from recreating the profile.
   { collection: 'deletions', onDeletion: 'retain' },
 
   { collection: 'alertCursors', onDeletion: 'noUserData' },
+  { collection: 'databaseFormat', onDeletion: 'noUserData' },
   { collection: 'listingCheckpoints', onDeletion: 'noUserData' },
   { collection: 'indexEntries', onDeletion: 'noUserData' },
   { collection: 'indexModels', onDeletion: 'noUserData' },
