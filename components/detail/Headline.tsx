@@ -33,7 +33,7 @@ export function Headline({
             : t('detail.listedOn', { date: format.date(summary.createdAt) })}
         </Text>
         {soldAt ? <Pill label={t('common.sold')} /> : <TierPill tier={tier} />}
-        {!soldAt && listing?.dealOfferId && (
+        {!soldAt && listing?.hasDeal && (
           <Pill tone="success" icon="checkmark-circle" label={t('detail.dealAgreed')} />
         )}
       </Row>

@@ -36,7 +36,7 @@ export function MyListingRow({ item, interest, children }: Props) {
         <ListingIdentifiers {...item} />
         <Row wrap>
           <Text variant="price">{formatShekels(listing.soldPriceIls ?? listing.priceIls)}</Text>
-          {listing.dealOfferId !== null && listing.status !== 'sold' && (
+          {listing.hasDeal && listing.status !== 'sold' && (
             <Pill tone="success" icon="checkmark-circle" label={t('detail.dealAgreed')} />
           )}
         </Row>

@@ -40,8 +40,8 @@ export interface Listing extends ListingContent {
   tierExpiresAt: Date | null;
   /** The price before the latest change. */
   previousPriceIls: number | null;
-  /** The one accepted offer, while the deal stands. */
-  dealOfferId: string | null;
+  /** True while an offer is accepted. The offer's id is not stored, because it names the buyer. */
+  hasDeal: boolean;
   soldPriceIls: number | null;
   soldAt: Date | null;
   /** Mirror of the ledger status while sold. Recently sold omits held and voided sales. */

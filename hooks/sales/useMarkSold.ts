@@ -8,12 +8,12 @@ import { useT } from '../language/useLanguage';
 import { showSuccess } from '../shell/useToast';
 
 /** Form state of the Mark sold sheet. Calls `onSold` once the server has recorded the sale. */
-export function useMarkSold({ id, priceIls, dealOfferId }: Listing, onSold: () => void) {
+export function useMarkSold({ id, sellerId, priceIls, hasDeal }: Listing, onSold: () => void) {
   const t = useT();
   const [typedText, setTypedText] = useState<string | null>(null);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const agreedAmount = useFetch(dealOfferId, async ({ sales }) =>
-    dealOfferId ? sales.readAgreedAmount(dealOfferId) : null,
+  const agreedAmount = useFetch(hasDeal ? id : null, ({ sales }) =>
+    sales.readAgreedAmount(id, sellerId),
   );
 
   const priceText = typedText ?? (agreedAmount.data ? formatNumber(agreedAmount.data) : '');
@@ -32,7 +32,7 @@ export function useMarkSold({ id, priceIls, dealOfferId }: Listing, onSold: () =
     soldPriceIls,
     priceError: isSubmitted ? priceError : null,
     isAgreedAmount: soldPriceIls !== null && soldPriceIls === agreedAmount.data,
-    isLoadingAgreedAmount: dealOfferId !== null && agreedAmount.status === 'loading',
+    isLoadingAgreedAmount: hasDeal && agreedAmount.status === 'loading',
     isConfirming: isSubmitted && isUnusualPrice,
     saveSale,
     changePriceText(text: string) {

@@ -4,8 +4,7 @@ import type { Offer } from '@/domain/offers/types';
 import { getRecentlySoldStart } from '@/domain/sales/soldListing';
 import type { Observer } from '@/types/Observer';
 import type { Backend } from '../firebase/connectBackend';
-import { readDocument, watchQuery } from '../firebase/documents';
-import { getOfferRef } from '../offers/offerDocuments';
+import { readQuery, watchQuery } from '../firebase/documents';
 
 export const createSalesService = ({ db, callFunction }: Backend) => ({
   markSold: (listingId: string, soldPriceIls: number | null) =>
@@ -13,8 +12,16 @@ export const createSalesService = ({ db, callFunction }: Backend) => ({
 
   undoSale: (listingId: string) => callFunction('undoSale', { listingId }),
 
-  async readAgreedAmount(offerId: string): Promise<number | null> {
-    const offer = await readDocument<Offer>(getOfferRef(db, offerId));
+  async readAgreedAmount(listingId: string, sellerId: string): Promise<number | null> {
+    const [offer] = await readQuery<Offer>(
+      query(
+        collection(db, 'offers'),
+        where('listingId', '==', listingId),
+        where('sellerId', '==', sellerId),
+        where('status', '==', 'accepted'),
+        limit(1),
+      ),
+    );
     return offer?.amountIls ?? null;
   },
 

@@ -2,6 +2,7 @@ import { addBlock } from '@/dev/seed/addBlock';
 import { addConversation } from '@/dev/seed/addConversation';
 import { addOffer } from '@/dev/seed/addOffer';
 import { after, HOUR } from '@/domain/time/durations';
+import { callables } from '@/functions/src/registry';
 import { createChatFixture } from '../support/createChatFixture';
 import { duplicateAndReverse } from '../support/IsolatedBackend';
 import { readAlerts } from '../support/readAlerts';
@@ -154,6 +155,21 @@ describe('counter', () => {
     expect(await backend.readCollection('offers')).toHaveLength(2);
   });
 
+  test('a second counteroffer of another amount fails', async () => {
+    await counterOffer(seller, 43_000);
+    await expect(counterOffer(seller, 42_000)).rejects.toMatchObject({
+      code: 'offers.errors.closed',
+    });
+  });
+
+  test('fails if the caller is suspended after authorization', async () => {
+    await backend.db.doc(`users/${seller.id}`).update({ suspended: true });
+    const input = { offerId: offer.id, action: 'counter', amountIls: 43_000, note: null };
+    await expect(callables.answerOffer.run(backend.server, seller, input)).rejects.toMatchObject({
+      code: 'offers.errors.closed',
+    });
+  });
+
   test('fails above the asking price', async () => {
     await expect(counterOffer(seller, 45_001)).rejects.toMatchObject({
       code: 'offers.errors.overPrice',
@@ -190,8 +206,13 @@ describe('cancelDeal', () => {
     expect(await readAlerts(backend, seller)).toMatchObject([{ event: 'cancelled' }]);
   });
 
-  test('fails once the listing is sold', async () => {
-    await updateListing({ status: 'sold' });
+  test.each([
+    ['sold', () => undefined],
+    ['sold and removed', () => updateListing({ status: 'removed' })],
+    ['sold and deleted', () => backend.db.doc(`listings/${listing.id}`).delete()],
+  ])('fails once the listing is %s', async (_description, applyChange) => {
+    await backend.callFunction(seller, 'markSold', { listingId: listing.id, soldPriceIls: null });
+    await applyChange();
     await expect(answerOffer(buyer, 'cancelDeal')).rejects.toMatchObject({
       code: 'offers.errors.sold',
     });

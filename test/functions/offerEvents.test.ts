@@ -109,9 +109,13 @@ describe('closeOffersOfUser', () => {
     expect((await getListingRef().get()).get('hasDeal')).toBe(false);
   });
 
-  test('keeps the deal of a sold listing', async () => {
+  test.each([
+    ['sold', () => undefined],
+    ['sold and deleted', () => getListingRef().delete()],
+  ])('keeps the deal of a %s listing', async (_description, applyChange) => {
     await acceptOffer();
-    await getListingRef().update({ status: 'sold' });
+    await backend.callFunction(seller, 'markSold', { listingId: listing.id, soldPriceIls: null });
+    await applyChange();
     await closeOffersOfUser(backend.server, buyer.id);
     expect(await readOffer()).toMatchObject({ status: 'accepted' });
   });

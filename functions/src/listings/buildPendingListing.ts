@@ -19,7 +19,7 @@ export const buildPendingListing = (
     tier: 'none',
     tierExpiresAt: null,
     previousPriceIls: null,
-    dealOfferId: null,
+    hasDeal: false,
     soldPriceIls: null,
     soldAt: null,
     publishedAt: null,

@@ -1,9 +1,10 @@
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
-import { getCounterpartId, getParty, getPartyId, type Party } from '@/domain/chat/parties';
+import { getParty, type Party } from '@/domain/chat/parties';
 import { AppError } from '@/domain/errors/AppError';
 import type { Listing } from '@/domain/listings/types';
 import { isOnSale } from '@/domain/listings/visibility';
+import type { OfferAnswer } from '@/domain/offers/api';
 import { buildOffer, buildOfferMessage } from '@/domain/offers/buildOffer';
 import { getExpiryTime } from '@/domain/offers/expiry';
 import {
@@ -14,6 +15,7 @@ import {
 import { OFFER_LIMITS } from '@/domain/offers/limits';
 import { cleanNote, findAmountError, type OfferTerms } from '@/domain/offers/offerTerms';
 import type { Offer } from '@/domain/offers/types';
+import { createPairId } from '@/domain/storage/ids';
 import { getUsersCollection } from '../account/collections';
 import { getMessagesCollection } from '../chat/collections';
 import type { Callable } from '../core/area';
@@ -21,6 +23,7 @@ import { readDocument, readDocuments } from '../core/documents';
 import { documentIdSchema } from '../core/schemas';
 import type { Server } from '../core/server';
 import { writeListing } from '../listings/writeListing';
+import { hasSale } from '../sales/hasSale';
 import { cancelDeal } from './cancelDeal';
 import { readOfferContext } from './closeDueOffers';
 import { getOffersCollection, queryPendingOffers } from './collections';
@@ -34,15 +37,31 @@ interface AnswerContext {
   party: Party;
 }
 
-async function assertCounterpartIsActive(server: Server, tx: Transaction, context: AnswerContext) {
-  const id = getCounterpartId(context.offer, getPartyId(context.offer, context.party));
-  const counterpart = await readDocument(getUsersCollection(server.db).doc(id), tx);
-  if (!counterpart || counterpart.suspended) throw new AppError('offers.errors.closed');
+/** Also reads the caller in `tx`, so a concurrent suspension or deletion cannot miss the answer. */
+async function assertPartiesAreActive({ db }: Server, tx: Transaction, offer: Offer) {
+  for (const id of [offer.buyerId, offer.sellerId]) {
+    const user = await readDocument(getUsersCollection(db).doc(id), tx);
+    if (!user || user.suspended) throw new AppError('offers.errors.closed');
+  }
+}
+
+/** Whether `answer` has already been applied. A counteroffer must also have the same amount. */
+async function isRepeatedAnswer(
+  { db }: Server,
+  tx: Transaction,
+  { offer, party }: Pick<AnswerContext, 'offer' | 'party'>,
+  answer: OfferAnswer,
+) {
+  if (offer.transition !== answer.action || offer.changedBy !== party) return false;
+  if (answer.action !== 'counter') return true;
+  const counterId = createPairId(offer.conversationId, String(offer.sequence + 1));
+  const counter = await readDocument(getOffersCollection(db).doc(counterId), tx);
+  return counter?.amountIls === answer.amountIls;
 }
 
 async function acceptOffer(server: Server, tx: Transaction, context: AnswerContext) {
   const { offer, listing, party } = context;
-  await assertCounterpartIsActive(server, tx, context);
+  await assertPartiesAreActive(server, tx, offer);
   if (listing?.status !== 'active' && listing?.status !== 'paused')
     throw new AppError('offers.errors.notOnSale');
   if (listing.hasDeal) throw new AppError('offers.errors.otherDeal');
@@ -63,7 +82,7 @@ async function counterOffer(
   { amountIls, note }: OfferTerms,
 ) {
   const { offer, listing, party } = context;
-  await assertCounterpartIsActive(server, tx, context);
+  await assertPartiesAreActive(server, tx, offer);
   if (!listing || !isOnSale(listing)) throw new AppError('offers.errors.notOnSale');
   const amountError = findAmountError(amountIls, listing.priceIls);
   if (amountError) throw amountError;
@@ -102,7 +121,7 @@ export const answerOffer: Callable<'answerOffer'> = {
       const offer = await readDocument(ref, tx);
       const party = offer && getParty(offer, caller.id);
       if (!offer || !party) throw new AppError('common.errors.notFound');
-      if (offer.transition === input.action && offer.changedBy === party) return;
+      if (await isRepeatedAnswer(server, tx, { offer, party }, input)) return;
 
       const { listing, isBlocked } = await readOfferContext(server.db, tx, offer);
       const dueTransition = findDueTransition(offer, { listing, isBlocked }, server.now());
@@ -123,7 +142,8 @@ export const answerOffer: Callable<'answerOffer'> = {
         case 'counter':
           return counterOffer(server, tx, context, input);
         case 'cancelDeal':
-          if (listing?.status === 'sold') throw new AppError('offers.errors.sold');
+          if (await hasSale(server.db, tx, offer.listingId))
+            throw new AppError('offers.errors.sold');
           return cancelDeal(server, tx, context);
         case 'decline':
           tx.update(ref, buildTransitionUpdate('decline', party));
