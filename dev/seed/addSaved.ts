@@ -1,4 +1,3 @@
-import { FieldValue } from 'firebase-admin/firestore';
 import { listingTitle } from '@/domain/listings/title';
 import type { Listing } from '@/domain/listings/types';
 import type { SavedSearch, SavedWatch } from '@/domain/saved/types';
@@ -10,13 +9,9 @@ import {
   getSavedWatchesCollection,
 } from '@/functions/src/saved/collections';
 import { generateId } from './generateId';
+import { incrementQuota } from './incrementQuota';
 
 type SearchOverrides = Partial<Omit<SavedSearch, 'filters'>> & { filters?: Partial<SearchFilters> };
-
-function incrementQuota({ db, now }: Server, userId: string, quotaName: string, usedFor: string) {
-  const quota = { count: FieldValue.increment(1), usedAt: now(), usedFor };
-  return db.doc(`users/${userId}/quotas/${quotaName}`).set(quota, { merge: true });
-}
 
 export const buildSavedWatch = (userId: string, listing: Listing, savedAt: Date): SavedWatch => ({
   id: createPairId(userId, listing.id),

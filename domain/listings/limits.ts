@@ -27,3 +27,11 @@ export const EDIT_RATE_LIMIT: RateLimit = {
   windowMs: DAY,
   error: 'listings.errors.tooManyEdits',
 };
+
+/** Each pause and resume is sent to every online device. Limiting resumes bounds both. */
+export const RESUME_RATE_LIMIT: RateLimit = {
+  name: 'listingResumes',
+  max: 2_000,
+  windowMs: DAY,
+  error: 'listings.errors.tooManyResumes',
+};

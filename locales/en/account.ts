@@ -69,6 +69,7 @@ export const account = {
   contactSupport: 'Contact support',
   support: 'If you think this is a mistake, write to {{email}}.',
   errors: {
+    tooManyUpdates: 'You can change your profile {{max}} times a day. Try again tomorrow.',
     email: 'Enter an email address, such as name@example.com.',
     noPassword: 'Enter your password.',
     passwordLength: 'Use {{min}} to {{max}} characters.',

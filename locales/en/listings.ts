@@ -97,6 +97,7 @@ export const listings = {
       "Brand and model can't change once a listing has been on sale. Start a new listing instead.",
     tooManyListings: 'You can add up to {{max}} listings a day. Try again tomorrow.',
     tooManyEdits: 'You can make up to {{max}} edits a day. Try again tomorrow.',
+    tooManyResumes: 'You can resume up to {{max}} listings a day. Try again tomorrow.',
     modelRequired: 'Enter the brand and the model.',
     year: 'Enter a year from {{min}} to {{max}}.',
     tooLong: {

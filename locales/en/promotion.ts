@@ -56,6 +56,8 @@ export const promotion = {
   timeLeft: '{{duration}} left',
   errors: {
     unavailable: "This version of Mahog can't process payments.",
+    tooManyChecks:
+      'We can check up to {{max}} purchases an hour. Your payment is kept, so try again later.',
     notOwner: 'You can promote only your own listings.',
     notActive: 'Only an Active listing can be promoted.',
     lowerTier: 'This listing already has a higher package.',

@@ -67,6 +67,7 @@ export const account: Hebrew<'account'> = {
   contactSupport: 'פנייה לתמיכה',
   support: 'אם נראה לך שזו טעות, אפשר לכתוב אל {{email}}.',
   errors: {
+    tooManyUpdates: 'אפשר לעדכן את הפרופיל עד {{max}} פעמים ביום. כדאי לנסות שוב מחר.',
     email: 'יש להזין כתובת אימייל, למשל name@example.com.',
     noPassword: 'יש להזין סיסמה.',
     passwordLength: 'הסיסמה צריכה להיות באורך {{min}} עד {{max}} תווים.',

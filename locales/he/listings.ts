@@ -79,6 +79,7 @@ export const listings: Hebrew<'listings'> = {
     modelFixed: 'אי אפשר לשנות מותג ודגם אחרי שהמודעה פורסמה. אפשר להתחיל מודעה חדשה.',
     tooManyListings: 'אפשר לפרסם עד {{max}} מודעות ביום. כדאי לנסות שוב מחר.',
     tooManyEdits: 'אפשר לבצע עד {{max}} עריכות ביום. כדאי לנסות שוב מחר.',
+    tooManyResumes: 'אפשר להחזיר לפרסום עד {{max}} מודעות ביום. כדאי לנסות שוב מחר.',
     modelRequired: 'יש להזין מותג ודגם.',
     year: 'יש להזין שנה בין {{min}} ל־{{max}}.',
     tooLong: {

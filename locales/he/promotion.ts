@@ -57,6 +57,7 @@ export const promotion: Hebrew<'promotion'> = {
   timeLeft: 'עוד {{duration}}',
   errors: {
     unavailable: 'הגרסה הזו של מחוג לא תומכת בתשלומים.',
+    tooManyChecks: 'אפשר לאמת עד {{max}} רכישות בשעה. התשלום שלך נשמר, וכדאי לנסות שוב מאוחר יותר.',
     notOwner: 'אפשר לקדם רק מודעות שלך.',
     notActive: 'אפשר לקדם רק מודעה פעילה.',
     lowerTier: 'למודעה הזו כבר יש חבילה גבוהה יותר.',

@@ -1,5 +1,6 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { getDoc, getDocs } from 'firebase/firestore';
+import { MAX_BLOCK_COUNT } from '@/domain/blocks/limits';
 import { blockUser, getBlockRef, queryBlocks, unblockUser } from '@/services/blocks/blockDocuments';
 import { setUpIsolatedBackend } from '../support/setUpIsolatedBackend';
 
@@ -36,6 +37,24 @@ test('a third party cannot get the block', async () => {
 test('blocking again keeps one block', async () => {
   await blockUser(blockerDb, blocker.id, blocked.id);
   expect(await backend.readCollection('blocks')).toHaveLength(1);
+});
+
+test('the block after the limit is denied with the limit', async () => {
+  const [lastUser, excessUser] = await Promise.all([backend.createUser(), backend.createUser()]);
+  await backend.db.doc(`users/${blocker.id}/quotas/blocks`).update({ count: MAX_BLOCK_COUNT - 1 });
+  await blockUser(blockerDb, blocker.id, lastUser.id);
+  await expect(blockUser(blockerDb, blocker.id, excessUser.id)).rejects.toMatchObject({
+    code: 'blocks.errors.limit',
+    values: { max: MAX_BLOCK_COUNT },
+  });
+});
+
+test('a block of a deleted account stops counting toward the limit', async () => {
+  await backend.callFunction(blocked, 'deleteAccount', { userId: blocked.id });
+  await backend.deliverTriggers();
+  expect(await backend.readDocument(`users/${blocker.id}/quotas/blocks`)).toMatchObject({
+    count: 0,
+  });
 });
 
 test('the blocker can unblock', async () => {

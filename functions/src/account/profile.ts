@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { checkDisplayName, DISPLAY_NAME_LENGTH } from '@/domain/account/displayName';
+import { PROFILE_UPDATE_RATE_LIMIT } from '@/domain/account/limits';
 import type { User } from '@/domain/account/types';
 import { AppError } from '@/domain/errors/AppError';
 import { LANGUAGES } from '@/domain/language/languages';
@@ -7,6 +8,7 @@ import { isCity } from '@/domain/places/cities';
 import { findAbuse } from '@/domain/safety/findAbuse';
 import type { Callable } from '../core/area';
 import { readDocument } from '../core/documents';
+import { spendQuota } from '../core/quota';
 import { getDeletionsCollection, getUsersCollection } from './collections';
 import { writeProfile } from './writeProfile';
 
@@ -53,10 +55,10 @@ export const createProfile: Callable<'createProfile', 'signedIn'> = {
 export const updateProfile: Callable<'updateProfile'> = {
   access: 'member',
   input: z.object({ displayName: displayNameSchema, city: z.string().refine(isCity).nullable() }),
-  async run({ db }, caller, { displayName, city }) {
-    await getUsersCollection(db)
-      .doc(caller.id)
-      .update({ displayName: parseDisplayName(displayName), city });
+  async run(server, caller, { displayName, city }) {
+    const changes = { displayName: parseDisplayName(displayName), city };
+    await spendQuota(server, caller.id, PROFILE_UPDATE_RATE_LIMIT);
+    await getUsersCollection(server.db).doc(caller.id).update(changes);
   },
 };
 

@@ -13,7 +13,11 @@ export const serveCatalogue: Page = async ({ db }, { query }, response) => {
   const sendSnapshot = (cacheControl: string, bytes: Uint8Array = EMPTY_SNAPSHOT) =>
     void response
       .type('json')
-      .set({ 'Content-Encoding': 'gzip', 'Cache-Control': cacheControl })
+      .set({
+        'Content-Encoding': 'gzip',
+        'Cache-Control': cacheControl,
+        'X-Content-Type-Options': 'nosniff',
+      })
       .send(Buffer.from(bytes));
 
   if (query.asOf === undefined) {

@@ -1,7 +1,10 @@
-import type { Transaction } from 'firebase-admin/firestore';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { type Quota, type RateLimit, spend } from '@/domain/limits/quota';
 import { type DeferredWrite, getCollection, readDocument } from './documents';
 import type { Server } from './server';
+
+export const getQuotaRef = (db: Firestore, userId: string, name: string) =>
+  getCollection<Quota>(db, `users/${userId}/quotas`).doc(name);
 
 /**
  * Throws if `useCount` more uses by `userId` exceed `limit`. Returns the write as a callback,
@@ -14,7 +17,14 @@ export async function reserveQuota(
   limit: RateLimit,
   useCount = 1,
 ): Promise<DeferredWrite> {
-  const ref = getCollection<Quota>(server.db, `users/${userId}/quotas`).doc(limit.name);
+  const ref = getQuotaRef(server.db, userId, limit.name);
   const next = spend(await readDocument(ref, tx), limit, server.now(), useCount);
   return () => tx.set(ref, next);
 }
+
+/** Runs `reserveQuota` and its write in a transaction of their own. */
+export const spendQuota = (server: Server, userId: string, limit: RateLimit, useCount = 1) =>
+  server.db.runTransaction(async (tx) => {
+    const writeQuota = await reserveQuota(server, tx, userId, limit, useCount);
+    writeQuota();
+  });

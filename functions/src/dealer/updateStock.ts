@@ -4,10 +4,10 @@ import { STOCK_BATCH_SIZE } from '@/domain/dealer/limits';
 import { validateNewPrice } from '@/domain/dealer/priceAdjustment';
 import { AppError } from '@/domain/errors/AppError';
 import { toAppError } from '@/domain/errors/toAppError';
-import { EDIT_RATE_LIMIT } from '@/domain/listings/limits';
+import { EDIT_RATE_LIMIT, RESUME_RATE_LIMIT } from '@/domain/listings/limits';
 import { getLatestContent } from '@/domain/listings/review';
 import type { Callable } from '../core/area';
-import { reserveQuota } from '../core/quota';
+import { spendQuota } from '../core/quota';
 import { plainIdSchema } from '../core/schemas';
 import type { Server } from '../core/server';
 import { assertOwner, readListingWithReview } from '../listings/ownedListing';
@@ -63,13 +63,10 @@ export const updateStock: Callable<'updateStock'> = {
   input: z.object({ changes: z.array(changeSchema).max(STOCK_BATCH_SIZE) }),
   async run(server, caller, { changes }) {
     const editCount = changes.filter(({ action }) => action === 'reprice').length;
+    const resumeCount = changes.filter(({ action }) => action === 'resume').length;
     // One quota write per batch: the parallel transactions below would contend for that document.
-    if (editCount > 0) {
-      await server.db.runTransaction(async (tx) => {
-        const writeQuota = await reserveQuota(server, tx, caller.id, EDIT_RATE_LIMIT, editCount);
-        writeQuota();
-      });
-    }
+    if (editCount > 0) await spendQuota(server, caller.id, EDIT_RATE_LIMIT, editCount);
+    if (resumeCount > 0) await spendQuota(server, caller.id, RESUME_RATE_LIMIT, resumeCount);
     return Promise.all(changes.map((change) => applyChange(server, caller.id, change)));
   },
 };

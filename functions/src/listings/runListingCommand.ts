@@ -3,9 +3,11 @@ import { z } from 'zod';
 import { AppError } from '@/domain/errors/AppError';
 import { LISTING_COMMANDS, type ListingCommand } from '@/domain/listings/api';
 import { getNextStatus } from '@/domain/listings/lifecycle';
+import { RESUME_RATE_LIMIT } from '@/domain/listings/limits';
 import { getApprovedContent, type OwnedListing } from '@/domain/listings/review';
 import type { Listing } from '@/domain/listings/types';
 import type { Callable } from '../core/area';
+import { spendQuota } from '../core/quota';
 import { plainIdSchema } from '../core/schemas';
 import type { Server } from '../core/server';
 import { getReviewRef } from './collections';
@@ -59,5 +61,8 @@ export const applyListingCommand = (
 export const runListingCommand: Callable<'runListingCommand'> = {
   access: 'member',
   input: z.object({ id: plainIdSchema, command: z.enum(LISTING_COMMANDS) }),
-  run: (server, caller, { id, command }) => applyListingCommand(server, caller.id, id, command),
+  async run(server, caller, { id, command }) {
+    if (command === 'resume') await spendQuota(server, caller.id, RESUME_RATE_LIMIT);
+    await applyListingCommand(server, caller.id, id, command);
+  },
 };

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { EXPORT_RATE_LIMIT } from '@/domain/privacy/limits';
 import { withDates } from '@/domain/storage/withDates';
 import type { Callable } from '../core/area';
-import { reserveQuota } from '../core/quota';
+import { spendQuota } from '../core/quota';
 import { DATA_INVENTORY } from './dataInventory';
 
 /** Returns the exported documents of `userId`, keyed by collection name. */
@@ -26,10 +26,7 @@ export const exportUserData: Callable<'exportUserData'> = {
   access: 'member',
   input: z.null(),
   async run(server, caller) {
-    await server.db.runTransaction(async (tx) => {
-      const spendQuota = await reserveQuota(server, tx, caller.id, EXPORT_RATE_LIMIT);
-      spendQuota();
-    });
+    await spendQuota(server, caller.id, EXPORT_RATE_LIMIT);
     const userData = await readUserData(server.db, caller.id);
     return { json: JSON.stringify({ exportedAt: server.now(), ...userData }, null, 2) };
   },

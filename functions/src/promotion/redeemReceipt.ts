@@ -1,11 +1,12 @@
 import { createHash } from 'node:crypto';
 import { z } from 'zod';
 import { AppError } from '@/domain/errors/AppError';
-import { MAX_RECEIPT_ID_LENGTH } from '@/domain/promotion/limits';
+import { MAX_RECEIPT_ID_LENGTH, RECEIPT_CHECK_RATE_LIMIT } from '@/domain/promotion/limits';
 import { assertPromotable, planPromotion } from '@/domain/promotion/planPromotion';
 import { type Grant, PAID_TIERS, type Promotion } from '@/domain/promotion/types';
 import type { Callable } from '../core/area';
 import { readDocument } from '../core/documents';
+import { spendQuota } from '../core/quota';
 import { documentIdSchema } from '../core/schemas';
 import { getListingsCollection } from '../listings/collections';
 import { writeListing } from '../listings/writeListing';
@@ -31,6 +32,7 @@ export const redeemReceipt: Callable<'redeemReceipt'> = {
   async run(server, caller, { receiptId, listingId, tier }) {
     const { db, receipts } = server;
     if (!receipts) throw new AppError('promotion.errors.unavailable');
+    await spendQuota(server, caller.id, RECEIPT_CHECK_RATE_LIMIT);
     const payment = await receipts.verify(receiptId);
     if (payment?.buyerId !== caller.id || payment.tier !== tier) {
       throw new AppError('promotion.errors.invalidReceipt');
