@@ -43,7 +43,7 @@ export interface CaseFields {
   targetUserId: string | null;
 }
 
-/** `reports/{id}`. Readable only by moderators. */
+/** `reports/{id}`. Readable only by moderators other than `targetUserId`. */
 export interface Report extends CaseFields {
   id: string;
   targetUserId: string;

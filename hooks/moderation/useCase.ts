@@ -3,13 +3,18 @@ import type { Listing } from '@/domain/listings/types';
 import { getCaseActions, getReversalAction } from '@/domain/moderation/actions';
 import { getCaseId } from '@/domain/moderation/cases';
 import type { LogEntry, Report, ReportTarget } from '@/domain/moderation/types';
+import { useCurrentUserId } from '../account/useSession';
 import { useFetch, useSubscription } from '../core/useSubscription';
 import { usePagedSubscription } from './usePagedSubscription';
 
 const HISTORY_PAGE_SIZE = 10;
 
-export const useTargetUserId = (target: ReportTarget) =>
-  useFetch(getCaseId(target), ({ moderation }) => moderation.readTargetUserId(target));
+export function useTargetUserId(target: ReportTarget) {
+  const moderatorId = useCurrentUserId();
+  return useFetch(`${moderatorId} ${getCaseId(target)}`, async ({ moderation }) =>
+    moderatorId ? moderation.readTargetUserId(target, moderatorId) : null,
+  );
+}
 
 export function useCase(target: ReportTarget, targetUserId: string) {
   const caseId = getCaseId(target);
@@ -21,13 +26,13 @@ export function useCase(target: ReportTarget, targetUserId: string) {
     ({ detail }, observer) => detail.watchListing(target.id, observer),
   ).data;
   const openReports = useSubscription<Report[]>(caseId, ({ moderation }, observer) =>
-    moderation.watchOpenReports(target, observer),
+    moderation.watchOpenReports(target, targetUserId, observer),
   );
   const resolvedReports = usePagedSubscription<Report>(
     caseId,
     HISTORY_PAGE_SIZE,
     ({ moderation }, maxCount, observer) =>
-      moderation.watchResolvedReports(target, maxCount, observer),
+      moderation.watchResolvedReports(target, targetUserId, maxCount, observer),
   );
   const userLog = usePagedSubscription<LogEntry>(
     targetUserId,

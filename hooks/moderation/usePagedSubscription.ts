@@ -13,7 +13,11 @@ export interface PagedList<T> {
 export function usePagedSubscription<T>(
   key: string,
   pageSize: number,
-  subscribe: (services: LazyServices, maxCount: number, observer: Observer<T[]>) => Unsubscribe,
+  subscribe: (
+    services: LazyServices,
+    maxCount: number,
+    observer: Observer<T[]>,
+  ) => Unsubscribe | void,
 ): PagedList<T> {
   const [maxCount, setMaxCount] = useState(pageSize);
   const items = useSubscription<T[]>(

@@ -17,6 +17,14 @@ const buildTargetFilters = (target: ReportTarget) => [
   where('targetId', '==', target.id),
 ];
 
+/** The rules deny a query that could return a report about the moderator. */
+const excludeOwnCases = (moderatorId: string) => where('targetUserId', '!=', moderatorId);
+
+const buildCaseFilters = (target: ReportTarget, targetUserId: string) => [
+  ...buildTargetFilters(target),
+  where('targetUserId', '==', targetUserId),
+];
+
 export function createModerationService({ db, callFunction }: Backend) {
   const reports = collection(db, 'reports');
   const log = collection(db, 'moderationLog');
@@ -37,9 +45,9 @@ export function createModerationService({ db, callFunction }: Backend) {
       callFunction('reverseDecision', input),
 
     /** Reports and log entries identify the seller of a listing that is not public. */
-    async readTargetUserId(target: ReportTarget): Promise<string | null> {
+    async readTargetUserId(target: ReportTarget, moderatorId: string): Promise<string | null> {
       if (target.type === 'user') return target.id;
-      for (const source of [reports, log]) {
+      for (const source of [query(reports, excludeOwnCases(moderatorId)), log]) {
         const [record] = await readQuery<CaseFields>(
           query(source, ...buildTargetFilters(target), limit(1)),
         );
@@ -48,14 +56,17 @@ export function createModerationService({ db, callFunction }: Backend) {
       return readPublicSellerId(target.id);
     },
 
-    watchQueue: (maxCount: number, observer: Observer<Report[]>) =>
-      watchQuery(query(reports, IS_OPEN, OLDEST_FIRST, limit(maxCount)), observer),
+    watchQueue: (moderatorId: string, maxCount: number, observer: Observer<Report[]>) =>
+      watchQuery(
+        query(reports, excludeOwnCases(moderatorId), IS_OPEN, OLDEST_FIRST, limit(maxCount)),
+        observer,
+      ),
 
-    watchOpenReports: (target: ReportTarget, observer: Observer<Report[]>) =>
+    watchOpenReports: (target: ReportTarget, targetUserId: string, observer: Observer<Report[]>) =>
       watchQuery(
         query(
           reports,
-          ...buildTargetFilters(target),
+          ...buildCaseFilters(target, targetUserId),
           IS_OPEN,
           OLDEST_FIRST,
           limit(MAX_CASE_REPORT_COUNT),
@@ -63,11 +74,16 @@ export function createModerationService({ db, callFunction }: Backend) {
         observer,
       ),
 
-    watchResolvedReports: (target: ReportTarget, maxCount: number, observer: Observer<Report[]>) =>
+    watchResolvedReports: (
+      target: ReportTarget,
+      targetUserId: string,
+      maxCount: number,
+      observer: Observer<Report[]>,
+    ) =>
       watchQuery(
         query(
           reports,
-          ...buildTargetFilters(target),
+          ...buildCaseFilters(target, targetUserId),
           where('resolvedAt', '!=', null),
           orderBy('resolvedAt', 'desc'),
           limit(maxCount),
