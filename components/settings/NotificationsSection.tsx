@@ -4,7 +4,7 @@ import {
   type NotificationTopic,
   type UserSettings,
 } from '@/domain/account/types';
-import { useUserSettings } from '@/hooks/account/useUserSettings';
+import { useUserSettings, useUserSettingsError } from '@/hooks/account/useUserSettings';
 import { usePushStatus } from '@/hooks/alerts/usePushStatus';
 import { useOnline } from '@/hooks/core/useOnline';
 import { useT } from '@/hooks/language/useLanguage';
@@ -12,7 +12,7 @@ import { useNotificationToggle } from '@/hooks/settings/useNotificationToggle';
 import { showError } from '@/hooks/shell/useToast';
 import { Button } from '../ui/Button';
 import type { IconName } from '../ui/Icon';
-import { Notice, OfflineNotice } from '../ui/Notice';
+import { ErrorNotice, Notice, OfflineNotice } from '../ui/Notice';
 import { PanelList } from '../ui/Panel';
 import { SkeletonRows } from '../ui/Skeleton';
 import { Row } from '../ui/Stack';
@@ -76,11 +76,15 @@ export function NotificationsSection({ userId }: { userId: string }) {
   const t = useT();
   const isOnline = useOnline();
   const settings = useUserSettings();
+  const error = useUserSettingsError();
   return (
     <SettingsSection title={t('settings.notifications')} hint={t('settings.notificationsHint')}>
       <OfflineNotice />
       <PushPermissionNotice />
-      {!settings && isOnline && <SkeletonRows count={NOTIFICATION_TOPICS.length} photo={44} />}
+      {!settings && isOnline && <ErrorNotice error={error} />}
+      {!settings && isOnline && !error && (
+        <SkeletonRows count={NOTIFICATION_TOPICS.length} photo={44} />
+      )}
       {settings && (
         <PanelList>
           {NOTIFICATION_TOPICS.map((topic) => (

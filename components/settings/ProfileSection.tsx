@@ -1,11 +1,12 @@
 import { useMemo } from 'react';
 import type { User } from '@/domain/account/types';
 import { citiesInOrder } from '@/domain/places/cities';
+import { useOnline } from '@/hooks/core/useOnline';
 import { useLanguage, useT } from '@/hooks/language/useLanguage';
 import { useProfileForm } from '@/hooks/settings/useProfileForm';
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
-import { ErrorNotice } from '../ui/Notice';
+import { ErrorNotice, OfflineNotice } from '../ui/Notice';
 import { Panel } from '../ui/Panel';
 import { Select } from '../ui/Select';
 import { SettingsSection } from './SettingsSection';
@@ -13,6 +14,7 @@ import { SettingsSection } from './SettingsSection';
 export function ProfileSection({ user }: { user: User }) {
   const t = useT();
   const language = useLanguage();
+  const isOnline = useOnline();
   const { profile, hasChanges, busy, nameError, requestError, updateProfile, saveProfile } =
     useProfileForm(user);
   const cityOptions = useMemo(
@@ -40,7 +42,15 @@ export function ProfileSection({ user }: { user: User }) {
         />
         <ErrorNotice error={requestError} />
         {hasChanges && (
-          <Button label={t('settings.saveProfile')} busy={busy} onPress={saveProfile} />
+          <>
+            <OfflineNotice />
+            <Button
+              label={t('settings.saveProfile')}
+              busy={busy}
+              disabled={!isOnline}
+              onPress={saveProfile}
+            />
+          </>
         )}
       </Panel>
     </SettingsSection>

@@ -20,7 +20,10 @@ export function requireSignIn(action: SignedInAction): void {
     openScreen('Welcome');
   } else {
     unsubscribeFromSession = useSession.subscribe(() => requireSignIn(action));
-    loadLazyServices().catch(showError);
+    loadLazyServices().catch((error) => {
+      unsubscribeFromSession?.();
+      showError(error);
+    });
   }
 }
 

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import type { UserSettings } from '@/domain/account/types';
+import type { AppError } from '@/domain/errors/AppError';
 import { toAppError } from '@/domain/errors/toAppError';
 import { subscribeWhenLoaded } from '../core/subscribeWhenLoaded';
 import type { LazyServices } from '../core/services';
@@ -8,14 +9,20 @@ import { useLanguage } from '../language/useLanguage';
 import { useCurrentUserId } from './useSession';
 import { useWhileSignedIn } from './useWhileSignedIn';
 
-const useStore = create<{ settings: UserSettings | null }>(() => ({ settings: null }));
+const useStore = create<{ settings: UserSettings | null; error: AppError | null }>(() => ({
+  settings: null,
+  error: null,
+}));
 
 /** Null until the signed-in user's settings have loaded. */
 export const useUserSettings = () => useStore((state) => state.settings);
 
+export const useUserSettingsError = () => useStore((state) => state.error);
+
 function watchSettings({ account }: LazyServices, userId: string) {
-  const next = (settings: UserSettings | null) => useStore.setState({ settings });
-  const stop = account.watchSettings(userId, { next, error: toAppError });
+  const next = (settings: UserSettings | null) => useStore.setState({ settings, error: null });
+  const error = (cause: unknown) => useStore.setState({ error: toAppError(cause) });
+  const stop = account.watchSettings(userId, { next, error });
   return () => {
     stop();
     next(null);

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { AppError } from '@/domain/errors/AppError';
 import type { Language } from '@/domain/language/languages';
 import { languageEntry } from '@/domain/language/languageEntry';
 import { createTranslate } from '@/locales/createTranslate';
@@ -10,34 +11,48 @@ const MESSAGES = {
   he: async () => (await import('@/locales/he')).he,
 };
 
-const useStore = create<{ language: Language; t: Translate; ready: boolean }>(() => ({
+interface LanguageState {
+  language: Language;
+  t: Translate;
+  status: 'loading' | 'failed' | 'ready';
+}
+
+const useStore = create<LanguageState>(() => ({
   language: 'en',
   t: (key) => key,
-  ready: false,
+  status: 'loading',
 }));
 
-/** Resolves to true if the app must restart to change its layout direction. */
-async function applyLanguage(language: Language): Promise<boolean> {
-  const t = createTranslate(language, await MESSAGES[language]());
-  const needsRestart = getServices().language.applyDirection(language);
-  useStore.setState({ language, t, ready: true });
-  return needsRestart;
-}
+/** Resolves to null on failure. On web, the messages of `language` are a separate download. */
+const loadTranslate = (language: Language): Promise<Translate | null> =>
+  MESSAGES[language]().then(
+    (messages) => createTranslate(language, messages),
+    () => null,
+  );
 
 export async function restoreLanguage(): Promise<void> {
-  const { storage, language } = getServices();
-  await applyLanguage((await storage.read(languageEntry)) ?? language.getDeviceLanguage());
+  const services = getServices();
+  const language =
+    (await services.storage.read(languageEntry)) ?? services.language.getDeviceLanguage();
+  const t = await loadTranslate(language);
+  services.language.applyDirection(language);
+  useStore.setState(t ? { language, t, status: 'ready' } : { language, status: 'failed' });
 }
 
+/** Changes nothing if the messages of `language` cannot be loaded or the choice cannot be stored. */
 export async function changeLanguage(language: Language): Promise<void> {
-  const needsRestart = await applyLanguage(language);
-  await getServices().storage.write(languageEntry, language);
-  if (needsRestart) await getServices().language.restart();
+  const services = getServices();
+  const t = await loadTranslate(language);
+  if (!t) throw new AppError('common.errors.unreachable');
+  await services.storage.write(languageEntry, language);
+  const needsRestart = services.language.applyDirection(language);
+  useStore.setState({ language, t, status: 'ready' });
+  if (needsRestart) await services.language.restart();
 }
 
 export const useT = () => useStore((state) => state.t);
 export const useLanguage = () => useStore((state) => state.language);
-export const useLanguageReady = () => useStore((state) => state.ready);
+export const useLanguageStatus = () => useStore((state) => state.status);
 export const useRightToLeft = () => useLanguage() === 'he';
 
 /** Non-hook variant of `useT`. */

@@ -5,6 +5,7 @@ import type { Observer } from '@/types/Observer';
 import type { Backend } from '../firebase/connectBackend';
 import { readDocument, watchDocument } from '../firebase/documents';
 import { rethrowFirebaseError } from '../firebase/mapFirebaseError';
+import { waitForWrite } from '../firebase/waitForWrite';
 import { createAuthService } from './createAuthService';
 import { isDocumentId } from '@/domain/storage/ids';
 
@@ -29,7 +30,7 @@ export function createAccountService(backend: Backend) {
     watchSettings: (userId: string, observer: Observer<UserSettings | null>) =>
       watchDocument(getSettingsRef(userId), observer),
     updateSettings: (userId: string, changes: Partial<UserSettings>) =>
-      updateDoc(getSettingsRef(userId), changes).catch(rethrowFirebaseError),
+      waitForWrite(updateDoc(getSettingsRef(userId), changes)).catch(rethrowFirebaseError),
 
     /** Reads the ID token's role claim, refreshing the token if it differs from `expected`. */
     async readRoleClaim(expected: Role): Promise<Role> {

@@ -10,8 +10,11 @@ import {
 } from 'firebase/firestore';
 import { AppError } from '@/domain/errors/AppError';
 import { withDates } from '@/domain/storage/withDates';
+import { SECOND } from '@/domain/time/durations';
 import type { Observer, Unsubscribe } from '@/types/Observer';
 import { rethrowFirebaseError, mapFirebaseError } from './mapFirebaseError';
+
+const FIRST_SNAPSHOT_TIMEOUT_MS = 10 * SECOND;
 
 /** Adds `id` and converts timestamps to dates. Pending server timestamps are estimated. */
 export const toDocument = <T>(snapshot: DocumentSnapshot) =>
@@ -28,21 +31,32 @@ export const readQuery = <T>(query: Query): Promise<T[]> =>
 
 /**
  * Suppresses snapshots until one comes from the server, because offline Firestore answers from its
- * memory cache, which looks like an empty or partial result.
+ * memory cache, which looks like an empty or partial result. Cached snapshots also occur while
+ * online, so only a timeout is reported as `unreachable`. The listener stays active after it.
  */
-function createSnapshotObserver<Snapshot extends { metadata: SnapshotMetadata }, T>(
+function watchServerSnapshots<Snapshot extends { metadata: SnapshotMetadata }, T>(
+  subscribe: (snapshotObserver: Observer<Snapshot>) => Unsubscribe,
   observer: Observer<T>,
-  isEmpty: (snapshot: Snapshot) => boolean,
   toValue: (snapshot: Snapshot) => T,
-) {
+): Unsubscribe {
+  const reportUnreachable = () => observer.error(new AppError('common.errors.unreachable'));
+  const timer = setTimeout(reportUnreachable, FIRST_SNAPSHOT_TIMEOUT_MS);
   let hasServerSnapshot = false;
-  return {
-    next(snapshot: Snapshot) {
+  const unsubscribe = subscribe({
+    next(snapshot) {
       hasServerSnapshot ||= !snapshot.metadata.fromCache;
-      if (hasServerSnapshot) observer.next(toValue(snapshot));
-      else if (isEmpty(snapshot)) observer.error(new AppError('common.errors.unreachable'));
+      if (!hasServerSnapshot) return;
+      clearTimeout(timer);
+      observer.next(toValue(snapshot));
     },
-    error: (error: unknown) => observer.error(mapFirebaseError(error)),
+    error(error) {
+      clearTimeout(timer);
+      observer.error(mapFirebaseError(error));
+    },
+  });
+  return () => {
+    clearTimeout(timer);
+    unsubscribe();
   };
 }
 
@@ -52,14 +66,10 @@ export const watchDocument = <T>(
   ref: DocumentReference,
   observer: Observer<T | null>,
 ): Unsubscribe =>
-  onSnapshot(
-    ref,
-    WITH_METADATA,
-    createSnapshotObserver(
-      observer,
-      (snapshot: DocumentSnapshot) => !snapshot.exists(),
-      toDocumentOrNull<T>,
-    ),
+  watchServerSnapshots<DocumentSnapshot, T | null>(
+    (snapshotObserver) => onSnapshot(ref, WITH_METADATA, snapshotObserver),
+    observer,
+    toDocumentOrNull<T>,
   );
 
 /** Always give `query` a `limit`: each reconnection is billed as a full read. */
@@ -68,12 +78,8 @@ export const watchQuery = <T>(
   observer: Observer<T[]>,
   toItem: (snapshot: DocumentSnapshot) => T = toDocument,
 ): Unsubscribe =>
-  onSnapshot(
-    query,
-    WITH_METADATA,
-    createSnapshotObserver(
-      observer,
-      ({ empty }: QuerySnapshot) => empty,
-      ({ docs }) => docs.map(toItem),
-    ),
+  watchServerSnapshots<QuerySnapshot, T[]>(
+    (snapshotObserver) => onSnapshot(query, WITH_METADATA, snapshotObserver),
+    observer,
+    ({ docs }) => docs.map(toItem),
   );

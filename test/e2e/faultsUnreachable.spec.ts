@@ -1,0 +1,111 @@
+import { PASSWORD } from '@/dev/demo/logins';
+import { addConversation } from '@/dev/seed/addConversation';
+import { addMessage } from '@/dev/seed/addMessage';
+import { expect, generateReference, test } from '../support/browser';
+import { getButton } from '../support/chatPage';
+import { createChatFixture } from '../support/createChatFixture';
+import {
+  blockService,
+  getVisibleText,
+  openFromAccount,
+  openTab,
+  UNREACHABLE_MESSAGE,
+} from '../support/faults';
+
+let buyer, seller, listing, conversation;
+
+test.beforeEach(async ({ backend }) => {
+  ({ buyer, seller, listing, conversation } = await createChatFixture(backend));
+});
+
+const getFirstCard = (page) => page.getByTestId('listing-card').first();
+
+test('with sign-in unreachable, Welcome shows the cause and browsing still works', async ({
+  openPage,
+}) => {
+  const page = await openPage(null, '/welcome');
+  await blockService(page, 'auth');
+
+  await page.getByTestId('email').fill(buyer.email);
+  await page.getByTestId('password').fill(PASSWORD);
+  await page.getByTestId('password').press('Enter');
+
+  await expect(page.getByText(UNREACHABLE_MESSAGE)).toBeVisible();
+  await expect(page.getByTestId('email')).toHaveValue(buyer.email);
+  await page.goto(`/listing/${listing.id}`);
+  await expect(page.getByText(listing.description)).toBeVisible();
+});
+
+test('with functions unreachable on a first visit, Home offers a retry', async ({ openPage }) => {
+  const page = await openPage(null, 'about:blank');
+  const unblockFunctions = await blockService(page, 'functions');
+  await page.goto('/');
+  await expect(page.getByText(UNREACHABLE_MESSAGE)).toBeVisible();
+
+  await unblockFunctions();
+  await getButton(page, 'Retry').click();
+
+  await expect(getFirstCard(page)).toBeVisible();
+});
+
+test('with functions unreachable on a later visit, search finds new listings', async ({
+  backend,
+  openPage,
+}) => {
+  const page = await openPage(null, '/search');
+  await expect(getFirstCard(page)).toBeVisible();
+  await blockService(page, 'functions');
+  const { reference } = await backend.createListing(seller, { reference: generateReference() });
+
+  await page.goto(`/search?q=${reference}`);
+
+  await expect(page.getByTestId('result-count')).toHaveText(/^1 /);
+});
+
+test('with Firestore unreachable, screens show an error until it is back', async ({
+  backend,
+  openPage,
+}) => {
+  await addConversation(backend.server, listing, buyer.id);
+  await addMessage(backend.server, conversation, buyer.id, 'Is it available?');
+  const page = await openPage(buyer);
+  const unblockFirestore = await blockService(page, 'firestore');
+  await page.reload();
+
+  for (const screenName of ['Price index', 'Settings']) {
+    await openFromAccount(page, screenName);
+    await expect(getVisibleText(page, UNREACHABLE_MESSAGE)).toBeVisible();
+  }
+  await openTab(page, 'Inbox');
+  await expect(getVisibleText(page, UNREACHABLE_MESSAGE)).toBeVisible();
+
+  await unblockFirestore();
+  // The Firestore SDK backs off for up to a minute between attempts.
+  await expect(page.getByTestId('inbox-row')).toBeVisible({ timeout: 70_000 });
+});
+
+test('a lazy chunk that fails to load offers a retry', async ({ openPage }) => {
+  const page = await openPage(null, 'about:blank');
+  await page.route('**/lazyChunk-*.js', (route) => route.abort());
+  await page.goto(`/listing/${listing.id}`);
+  await expect(getVisibleText(page, UNREACHABLE_MESSAGE)).toBeVisible();
+
+  await page.unrouteAll();
+  await getButton(page, 'Retry').click();
+
+  await expect(page.getByText(listing.description)).toBeVisible();
+});
+
+test('messages that fail to load offer a retry in their language', async ({ openPage }) => {
+  const page = await openPage(null, 'about:blank', { locale: 'he-IL' });
+  const html = await (await page.request.get('/')).text();
+  const isChunk = ({ pathname }) => pathname.endsWith('.js') && !html.includes(pathname);
+  await page.route(isChunk, (route) => route.abort());
+  await page.goto('/');
+  await expect(page.getByText('הטעינה של מחוג לא הצליחה')).toBeVisible();
+
+  await page.unrouteAll();
+  await getButton(page, 'ניסיון נוסף').click();
+
+  await expect(getFirstCard(page)).toBeVisible();
+});
