@@ -27,6 +27,8 @@ export const getStackEnvironment = (stackConfig: StackConfig) => ({
   ...OFFLINE_ENV,
   MAHOG_STACK_CONFIG: JSON.stringify(stackConfig),
   EXPO_PUBLIC_STACK: stackConfig.name,
+  // The URL of a lazy bundle cannot address a file outside dev/, which is Metro's server root.
+  EXPO_NO_METRO_LAZY: '1',
   FIRESTORE_EMULATOR_HOST: `127.0.0.1:${PORTS[stackConfig.name].firestore}`,
   FIREBASE_AUTH_EMULATOR_HOST: `127.0.0.1:${PORTS[stackConfig.name].auth}`,
   FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
