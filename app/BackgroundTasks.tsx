@@ -1,5 +1,6 @@
 import { ConfirmDialog } from '@/components/layout/ConfirmDialog';
 import { useSessionSync } from '@/hooks/account/useSessionSync';
+import { useSignOutReset } from '@/hooks/account/useSignOutReset';
 import { useUserSettingsSync } from '@/hooks/account/useUserSettings';
 import { useAlertsSync } from '@/hooks/alerts/useAlertsSync';
 import { useBlocksSync } from '@/hooks/blocks/useBlocksSync';
@@ -12,6 +13,7 @@ import { useSavedSync } from '@/hooks/saved/useSavedSync';
 /** Mounts the subscriptions and the dialog host that are independent of the focused screen. */
 export function BackgroundTasks() {
   useSessionSync();
+  useSignOutReset();
   useUserSettingsSync();
   useCatalogueSync();
   useSavedSync();

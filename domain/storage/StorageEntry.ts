@@ -22,5 +22,7 @@ export function deserializeEntry<T>(entry: StorageEntry<T>, text: string): T | n
   }
 }
 
-/** Prefix of the storage keys that are deleted when `userId` signs out. */
-export const getSessionKeyPrefix = (userId: string): string => `session/${userId}/`;
+/** Prefix of the storage keys that are deleted at sign-out. */
+export const SESSION_KEY_PREFIX = 'session/';
+
+export const getSessionKeyPrefix = (userId: string): string => `${SESSION_KEY_PREFIX}${userId}/`;

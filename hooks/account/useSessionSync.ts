@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { lastUserEntry } from '@/domain/account/storageEntries';
 import type { User } from '@/domain/account/types';
 import { toAppError } from '@/domain/errors/toAppError';
-import { getSessionKeyPrefix } from '@/domain/storage/StorageEntry';
+import { SESSION_KEY_PREFIX } from '@/domain/storage/StorageEntry';
 import type { AuthUser } from '@/services/account/createAuthService';
 import type { Unsubscribe } from '@/types/Observer';
 import { subscribeWhenLoaded } from '../core/subscribeWhenLoaded';
@@ -58,13 +58,15 @@ function watchProfile({ account }: LazyServices, { id, email }: AuthUser): Unsub
   };
 }
 
-/** Deletes the previous user's session data from device storage unless they are `authUser`. */
-async function clearPreviousUserData(authUser: AuthUser | null) {
+/** Deletes session data from the device if `authUser` is null or differs from the previous user. */
+async function clearPreviousUserData({ privacy }: LazyServices, authUser: AuthUser | null) {
   const { storage } = getServices();
   const lastUser = await storage.read(lastUserEntry);
-  if (!lastUser || lastUser.id === authUser?.id) return;
+  const hasUserChanged = lastUser !== null && lastUser.id !== authUser?.id;
+  if (authUser && !hasUserChanged) return;
   await storage.remove(lastUserEntry);
-  await storage.removeAll(getSessionKeyPrefix(lastUser.id));
+  await storage.removeAll(SESSION_KEY_PREFIX);
+  await privacy.deleteCachedExport();
 }
 
 function watchAuthState(services: LazyServices): Unsubscribe {
@@ -73,7 +75,7 @@ function watchAuthState(services: LazyServices): Unsubscribe {
     stopProfile?.();
     if (!authUser || useSession.getState().status === 'signedIn')
       setSession({ status: 'signedOut' });
-    clearPreviousUserData(authUser).catch(toAppError);
+    clearPreviousUserData(services, authUser).catch(toAppError);
     stopProfile = authUser && watchProfile(services, authUser);
   });
   return () => {

@@ -1,22 +1,37 @@
 import { useState } from 'react';
-import { toAppError } from '@/domain/errors/toAppError';
-import { SECOND } from '@/domain/time/durations';
-import { loadLazyServices } from '../core/services';
-import { openScreen } from '../shell/navigation';
+import { restorePushRegistration } from '../alerts/requestPushPermission';
+import { type LazyServices, loadLazyServices } from '../core/services';
+import { useOnline } from '../core/useOnline';
+import { translate } from '../language/useLanguage';
+import { requestConfirmation } from '../shell/useConfirm';
 import { showError } from '../shell/useToast';
 import { useCurrentUserId } from './useSession';
 
-const TOKEN_REMOVAL_TIMEOUT_MS = 3 * SECOND;
+/** Resolves to whether the server has confirmed the removal. */
+async function removePushToken({ account }: LazyServices, userId: string): Promise<boolean> {
+  if (!useOnline.getState()) return false;
+  try {
+    await account.updateSettings(userId, { pushToken: null });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+const confirmOfflineSignOut = () =>
+  requestConfirmation({
+    title: translate('settings.offlineSignOut.title'),
+    body: translate('settings.offlineSignOut.body'),
+    confirmLabel: translate('settings.offlineSignOut.confirm'),
+    destructive: true,
+  });
 
 async function signOut(userId: string) {
-  const { account } = await loadLazyServices();
-  // The write never settles while offline, so it races a timeout.
-  await Promise.race([
-    account.updateSettings(userId, { pushToken: null }).catch(toAppError),
-    new Promise((resolve) => setTimeout(resolve, TOKEN_REMOVAL_TIMEOUT_MS)),
-  ]);
-  await account.signOut();
-  openScreen('Home');
+  const services = await loadLazyServices();
+  const isTokenRemoved = await removePushToken(services, userId);
+  if (isTokenRemoved || (await confirmOfflineSignOut())) await services.account.signOut();
+  // A removal that timed out is still queued, so the token has to be written again.
+  else restorePushRegistration();
 }
 
 export function useSignOut() {

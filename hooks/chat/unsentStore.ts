@@ -44,10 +44,18 @@ export function persistUnsentText(userId: string): Unsubscribe {
   const entry = getUnsentTextEntry(userId);
   let isActive = true;
   let unsubscribe: Unsubscribe | undefined;
+  let hasShownError = false;
 
-  function writeState({ drafts, outbox }: UnsentState) {
+  // Runs on every keystroke, so a full storage is reported only once.
+  async function writeState({ drafts, outbox }: UnsentState) {
     const messages = outbox.map(({ delivery: _delivery, error: _error, ...message }) => message);
-    storage.write(entry, { drafts, messages }).catch(showError);
+    try {
+      if (drafts.length === 0 && messages.length === 0) await storage.remove(entry);
+      else await storage.write(entry, { drafts, messages });
+    } catch (error) {
+      if (!hasShownError) showError(error);
+      hasShownError = true;
+    }
   }
 
   void storage.read(entry).then((stored) => {

@@ -22,10 +22,9 @@ async function requestDeletion({ account, privacy }: LazyServices, userId: strin
   }
 }
 
-async function deleteDeviceData({ account, privacy }: LazyServices, userId: string) {
+async function deleteDeviceData({ account }: LazyServices, userId: string) {
   await account.signOut();
   await deleteDraftDirectory(getDraftsPrefix(userId));
-  await privacy.deleteCachedExport();
 }
 
 /** The state is independent of the session, which ends as soon as the profile is deleted. */

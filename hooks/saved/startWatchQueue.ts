@@ -62,7 +62,10 @@ export function startWatchQueue(services: LazyServices, userId: string): Unsubsc
 
   const unsubscribeFromStore = useSavedStore.subscribe(({ watchChanges }, previous) => {
     if (!isRestored || watchChanges === previous.watchChanges) return;
-    storage.write(entry, watchChanges).catch(showError);
+    storage.write(entry, watchChanges).catch((error) => {
+      // Online, the changes are sent at once and do not depend on storage.
+      if (watchChanges.length > 0 && !useOnline.getState()) showError(error);
+    });
     void sendNextChange();
   });
   const unsubscribeFromNetwork = useOnline.subscribe(sendNextChange);

@@ -43,6 +43,15 @@ export function goBack(): void {
   else openScreen('Home');
 }
 
+/** Replaces all screens with a new Home. `DeleteAccount` stays, because it outlives the session. */
+export function resetScreens(): void {
+  const routes = navigationRef.getRootState()?.routes ?? [];
+  const keptRoutes = routes.filter(({ name }) => name === 'DeleteAccount');
+  navigationRef.resetRoot({
+    routes: [{ name: 'Tabs' }, ...keptRoutes.map(({ key, name }) => ({ key, name }))],
+  });
+}
+
 /** Navigates to an in-app `path`, such as `/listing/abc`. */
 export function openPath(path: string): void {
   const state = getStateFromPath<Routes>(path, PATHS);

@@ -4,6 +4,11 @@ export const settings = {
   city: 'City',
   noCity: 'Not shown',
   saveProfile: 'Save changes',
+  offlineSignOut: {
+    title: 'Sign out without a connection?',
+    body: "This account's notifications may keep arriving on this device, and anything not sent yet may be lost. To avoid that, sign out once you're connected.",
+    confirm: 'Sign out anyway',
+  },
   profileSaved: 'Your profile was saved.',
   discardTitle: 'Leave without saving?',
   discardBody: "The changes to your profile haven't been saved.",

@@ -6,6 +6,11 @@ export const settings: Hebrew<'settings'> = {
   city: 'עיר',
   noCity: 'לא להציג',
   saveProfile: 'שמירת השינויים',
+  offlineSignOut: {
+    title: 'לצאת מהחשבון בלי חיבור?',
+    body: 'התראות של החשבון הזה עלולות להמשיך להגיע למכשיר, ומה שעוד לא נשלח עלול להימחק. כדי למנוע את זה, כדאי לצאת כשהחיבור יחזור.',
+    confirm: 'יציאה בכל זאת',
+  },
   profileSaved: 'הפרופיל נשמר.',
   discardTitle: 'לצאת בלי לשמור?',
   discardBody: 'השינויים בפרופיל עוד לא נשמרו.',

@@ -52,12 +52,16 @@ export async function sendMessage(
   }
 }
 
-/** Returns a `sendMessage` that writes one message at a time, so that retries cannot reorder. */
+/**
+ * Returns a `sendMessage` that writes one message at a time, so that retries cannot reorder. Each
+ * sender has a separate queue, because Firestore suspends a user's pending writes at sign-out.
+ */
 export function createMessageQueue(db: Firestore) {
-  let previousWrite: Promise<unknown> = Promise.resolve();
+  const lastWriteBySenderId = new Map<string, Promise<void>>();
   return function enqueueMessage(message: NewMessage): Promise<void> {
-    const write = previousWrite.then(() => sendMessage(db, message));
-    previousWrite = write.catch(() => undefined);
+    const previousWrite = lastWriteBySenderId.get(message.senderId) ?? Promise.resolve();
+    const write = previousWrite.catch(() => undefined).then(() => sendMessage(db, message));
+    lastWriteBySenderId.set(message.senderId, write);
     return write;
   };
 }
