@@ -3,6 +3,7 @@ import type { ColorName } from '@/constants/colors';
 import { type TextVariant, typography } from '@/constants/typography';
 import { useRightToLeft } from '@/hooks/language/useLanguage';
 import { useColors } from '@/hooks/theme/useColors';
+import { getDirectionMark, getNaturalAlignment } from './resolveTextDirection';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -22,6 +23,7 @@ export function Text({
   align = 'start',
   direction = 'screen',
   style,
+  children,
   ...props
 }: Props) {
   const colors = useColors();
@@ -29,7 +31,17 @@ export function Text({
   // Native platforms swap `left` and `right` automatically in RTL.
   const [start, end] =
     hebrew && Platform.OS === 'web' ? (['right', 'left'] as const) : (['left', 'right'] as const);
-  const directions = { screen: hebrew ? 'rtl' : 'ltr', ltr: 'ltr', auto: undefined } as const;
+  const screenDirection = hebrew ? 'rtl' : 'ltr';
+  const directions = { screen: screenDirection, ltr: 'ltr', auto: undefined } as const;
+  const writingDirection = directions[direction];
+  const alignment =
+    align === 'natural' && Platform.OS !== 'web'
+      ? getNaturalAlignment(children, screenDirection)
+      : align;
+  const directionMark =
+    writingDirection && Platform.OS === 'android'
+      ? getDirectionMark(children, screenDirection, writingDirection)
+      : null;
   return (
     <NativeText
       maxFontSizeMultiplier={1.8}
@@ -38,12 +50,15 @@ export function Text({
         typography[variant],
         {
           color: colors[color],
-          textAlign: ({ start, end, center: 'center', natural: undefined } as const)[align],
-          writingDirection: directions[direction],
+          textAlign: ({ start, end, center: 'center', natural: undefined } as const)[alignment],
+          writingDirection,
         },
         hebrew && { letterSpacing: 0 },
         style,
       ]}
-    />
+    >
+      {directionMark}
+      {children}
+    </NativeText>
   );
 }
