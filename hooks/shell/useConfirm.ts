@@ -14,7 +14,7 @@ export const useConfirm = create<{
   pending: null,
 }));
 
-/** Shows a confirmation dialog. Close any sheet first: iOS presents one modal at a time. */
+/** Shows a confirmation dialog. Resolves to true if the user confirms. */
 export function requestConfirmation(options: ConfirmOptions): Promise<boolean> {
   useConfirm.getState().pending?.respond(false);
   return new Promise((resolve) => {
