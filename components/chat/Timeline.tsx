@@ -61,6 +61,8 @@ export function Timeline({ timeline: { items, offers, loadOlder }, context }: Pr
       renderItem={({ item }) => (
         <TimelineRow item={item} offer={offersById.get(item.id)} context={context} />
       )}
+      // On Android, clipping a row breaks text selection and dismisses the sheet that it opened.
+      removeClippedSubviews={false}
       initialNumToRender={16}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       onEndReached={loadOlder}

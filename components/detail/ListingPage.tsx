@@ -75,7 +75,7 @@ export function ListingPage({ summary, fullListing, isOwner }: ListingDetail) {
 
   if (wide) {
     return (
-      <ScrollView testID="listing-detail">
+      <ScrollView testID="listing-detail" keyboardShouldPersistTaps="handled">
         <Column gap="xl" style={styles.sideBySide}>
           <Stack gap="lg" style={{ width: galleryWidth }}>
             <View>
@@ -97,7 +97,7 @@ export function ListingPage({ summary, fullListing, isOwner }: ListingDetail) {
   return (
     <Stack testID="listing-detail" gap="none" fill>
       {controls}
-      <ScrollView>
+      <ScrollView keyboardShouldPersistTaps="handled" style={{ marginTop: top }}>
         {gallery}
         <Column gap="lg" style={styles.stacked}>
           {headline}

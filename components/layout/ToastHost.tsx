@@ -7,6 +7,7 @@ import { SECOND } from '@/domain/time/durations';
 import { useT } from '@/hooks/language/useLanguage';
 import { showToast, useToast } from '@/hooks/shell/useToast';
 import { createThemedStyles } from '@/hooks/theme/useColors';
+import { useKeyboardHeight } from '@/hooks/theme/useKeyboardHeight';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Tappable } from '../ui/Tappable';
@@ -26,7 +27,7 @@ const hideToast = () => showToast(null);
 export function ToastHost() {
   const t = useT();
   const styles = useStyles();
-  const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
+  const bottom = useSafeAreaInsets().bottom + useKeyboardHeight() + BOTTOM_OFFSET;
   const { toast } = useToast();
 
   useEffect(() => {

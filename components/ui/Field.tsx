@@ -19,6 +19,8 @@ export function Field({ label, hint, error, start, end, ...input }: FieldProps) 
         <Input
           {...input}
           label={label}
+          // iOS moves a multiline input above the keyboard only if the input does not scroll.
+          scrollEnabled={!input.multiline}
           aria-invalid={Boolean(error)}
           style={[input.multiline && styles.multiline, input.style]}
           onFocus={(event) => {

@@ -1,6 +1,6 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { space } from '@/constants/metrics';
 import { INPUT_FONT_SIZE } from '@/constants/typography';
 import { useT } from '@/hooks/language/useLanguage';
@@ -36,11 +36,19 @@ export function Select<Value extends string>({
   const [active, setActive] = useState(false);
   const selectedLabel = options.find((option) => option.value === value)?.label;
   const wheel = Platform.OS === 'ios';
+  const accessibilityLabel = `${labelled.label}, ${selectedLabel ?? placeholder}`;
   const close = () => setActive(false);
+
+  function openWheel() {
+    Keyboard.dismiss();
+    setActive(true);
+  }
 
   const picker = (
     <Picker
       aria-label={labelled.label}
+      // The Android picker drops `aria-label`.
+      accessibilityLabel={accessibilityLabel}
       prompt={labelled.label}
       testID={testID}
       selectedValue={value}
@@ -80,8 +88,8 @@ export function Select<Value extends string>({
         <Icon name="chevron-down" size={18} color="secondary" />
         {wheel ? (
           <Tappable
-            label={`${labelled.label}, ${selectedLabel ?? placeholder}`}
-            onPress={() => setActive(true)}
+            label={accessibilityLabel}
+            onPress={openWheel}
             style={StyleSheet.absoluteFill}
           />
         ) : (
@@ -110,7 +118,8 @@ const useStyles = createThemedStyles((colors) => ({
     inset: 0,
     width: '100%',
     height: '100%',
-    opacity: 0,
+    // TalkBack skips a view whose opacity is 0.
+    opacity: 0.001,
     fontSize: INPUT_FONT_SIZE,
   },
 }));

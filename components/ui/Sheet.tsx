@@ -49,11 +49,16 @@ export function Sheet({ title, onClose, footer, children }: Props) {
   const styles = useStyles();
   const { wide, height } = useLayout();
   const insets = use(WindowInsetsContext);
-  const maxHeight = height - useKeyboardHeight() - insets.top - space.huge;
+  const keyboardHeight = useKeyboardHeight();
+  const maxHeight = height - keyboardHeight - insets.top - space.huge;
 
   const body = (
     <View
-      style={[styles.body, { maxHeight }, wide ? styles.dialog : { paddingBottom: insets.bottom }]}
+      style={[
+        styles.body,
+        { maxHeight },
+        wide ? [styles.dialog, { marginBottom: keyboardHeight }] : { paddingBottom: insets.bottom },
+      ]}
     >
       <Row style={styles.head}>
         <Stack fill>
