@@ -5,6 +5,7 @@ import { AppError } from '@/domain/errors/AppError';
 import type { Observer, Unsubscribe } from '@/types/Observer';
 import { subscribeWhenLoaded } from './subscribeWhenLoaded';
 import type { LazyServices } from './services';
+import { useInForeground } from './useInForeground';
 import { useOnline } from './useOnline';
 
 export type Loadable<T> =
@@ -15,7 +16,7 @@ export type Loadable<T> =
 type SubscriptionResult<T> = { key: string } & ({ data: T } | { error: AppError });
 
 /**
- * Subscribes while the screen is focused and online. A changed `key` resets the data, and a null
+ * Subscribes while the screen is visible and online. A changed `key` resets the data, and a null
  * `key` skips subscribing. A changed `page` resubscribes but keeps the previous data.
  */
 export function useSubscription<T>(
@@ -26,11 +27,12 @@ export function useSubscription<T>(
   const [result, setResult] = useState<SubscriptionResult<T> | null>(null);
   const [attempt, setAttempt] = useState(0);
   const focused = useIsFocused();
+  const isInForeground = useInForeground();
   const online = useOnline();
   const startSubscription = useEffectEvent(subscribe);
 
   useEffect(() => {
-    if (key === null || !focused || !online) return;
+    if (key === null || !focused || !isInForeground || !online) return;
     let isActive = true;
     const observer: Observer<T> = {
       next: (data) => isActive && setResult({ key, data }),
@@ -50,7 +52,7 @@ export function useSubscription<T>(
       isActive = false;
       unsubscribe();
     };
-  }, [key, page, focused, online, attempt]);
+  }, [key, page, focused, isInForeground, online, attempt]);
 
   const current = result?.key === key ? result : null;
   if (current && 'data' in current) return { status: 'ready', data: current.data };
@@ -63,7 +65,7 @@ export function useSubscription<T>(
   return { status: 'failed', error, retry };
 }
 
-/** Calls `load` whenever the screen gains focus. `key` and `page` are as in `useSubscription`. */
+/** Calls `load` whenever the screen becomes visible. See `useSubscription` for `key` and `page`. */
 export function useFetch<T>(
   key: string | null,
   load: (services: LazyServices) => Promise<T>,
