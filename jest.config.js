@@ -14,11 +14,24 @@ const inNode = (displayName, testMatch) => ({
   transformIgnorePatterns: transforming(['jose/', 'p-map/']),
 });
 
+function buildPhoneTransform(platform) {
+  const pattern = '\\.[jt]sx?$';
+  const [transformer, options] = require(`jest-expo/${platform}/jest-preset`).transform[pattern];
+  const plugins = [require.resolve('./test/support/transformDynamicImport')];
+  return { [pattern]: [transformer, { ...options, plugins }] };
+}
+
 const onPhone = (platform) => ({
   ...shared,
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/**/*.test.tsx'],
+  moduleNameMapper: {
+    ...shared.moduleNameMapper,
+    // The entry that Metro uses. Worklets of the CommonJS build capture all of react-native.
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+  },
+  transform: buildPhoneTransform(platform),
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/phoneSetup.ts'],
