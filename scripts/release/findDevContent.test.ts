@@ -11,7 +11,10 @@ afterEach(() => rmSync(directory, { recursive: true }));
 
 function writeBundle(code, sources) {
   writeFileSync(join(directory, 'index.js'), code);
-  writeFileSync(join(directory, 'index.js.map'), JSON.stringify({ sources }));
+  writeFileSync(
+    join(directory, 'index.js.map'),
+    JSON.stringify({ version: 3, sources, mappings: '' }),
+  );
 }
 
 test.each(['/dev/push/createLocalPush.ts', '../../dev/index.ts', '/test/support/samples.ts'])(

@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { FlattenMap } from '@jridgewell/trace-mapping';
 import { PROJECT_ID } from '@/dev/stack/ports';
 
 const DEV_SOURCE_PATH = /^[./]*(dev|test|bench|scripts)\//;
@@ -7,9 +8,9 @@ const DEV_STRINGS = ['@mahog.test', PROJECT_ID];
 
 function findInBundle(bundlePath: string): string[] {
   const code = readFileSync(bundlePath, 'utf8');
-  const { sources }: { sources: string[] } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
+  const { sources } = new FlattenMap(readFileSync(`${bundlePath}.map`, 'utf8'));
   return [
-    ...sources.filter((source) => DEV_SOURCE_PATH.test(source)),
+    ...sources.filter((source) => DEV_SOURCE_PATH.test(source ?? '')),
     ...DEV_STRINGS.filter((text) => code.includes(text)),
   ].map((finding) => `${bundlePath}: ${finding}`);
 }
