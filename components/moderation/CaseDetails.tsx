@@ -1,3 +1,4 @@
+import type { PagedList } from '@/hooks/core/usePagedSubscription';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { isPenalty, selectReportsToResolve } from '@/domain/moderation/actions';
@@ -6,7 +7,6 @@ import type { CaseAction, ReportTarget } from '@/domain/moderation/types';
 import { useT } from '@/hooks/language/useLanguage';
 import { useCase } from '@/hooks/moderation/useCase';
 import { useDecisionForm } from '@/hooks/moderation/useDecisionForm';
-import type { PagedList } from '@/hooks/moderation/usePagedSubscription';
 import { Screen } from '../layout/Screen';
 import { AsyncContent } from '../ui/AsyncContent';
 import { Button } from '../ui/Button';

@@ -1,5 +1,5 @@
+import type { PagedList } from '@/hooks/core/usePagedSubscription';
 import { useT } from '@/hooks/language/useLanguage';
-import type { PagedList } from '@/hooks/moderation/usePagedSubscription';
 import { Button } from '../ui/Button';
 
 export function ShowMoreButton({ list }: { list: PagedList<unknown> }) {

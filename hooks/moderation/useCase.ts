@@ -4,8 +4,8 @@ import { getCaseActions, getReversalAction } from '@/domain/moderation/actions';
 import { getCaseId } from '@/domain/moderation/cases';
 import type { LogEntry, Report, ReportTarget } from '@/domain/moderation/types';
 import { useCurrentUserId } from '../account/useSession';
+import { usePagedSubscription } from '../core/usePagedSubscription';
 import { useFetch, useSubscription } from '../core/useSubscription';
-import { usePagedSubscription } from './usePagedSubscription';
 
 const HISTORY_PAGE_SIZE = 10;
 

@@ -1,7 +1,7 @@
 import { groupReportsByCase, type QueueCase } from '@/domain/moderation/cases';
 import type { LogEntry, Report } from '@/domain/moderation/types';
 import { useCurrentUserId } from '../account/useSession';
-import { type PagedList, usePagedSubscription } from './usePagedSubscription';
+import { type PagedList, usePagedSubscription } from '../core/usePagedSubscription';
 
 const QUEUE_PAGE_SIZE = 50;
 const LOG_PAGE_SIZE = 25;

@@ -1,8 +1,9 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { INDEX_LIMITS } from '@/domain/pricing/limits';
 import { searchModelNames } from '@/domain/pricing/searchModelNames';
 import type { IndexModel } from '@/domain/pricing/types';
 import { useDebouncedValue } from '../core/useDebouncedValue';
+import { usePagedSubscription } from '../core/usePagedSubscription';
 import { type Loadable, useFetch, useSubscription } from '../core/useSubscription';
 
 const PAGE_SIZE = 30;
@@ -16,16 +17,12 @@ interface PriceIndex {
 }
 
 function useTopModels(): PriceIndex {
-  const [count, setCount] = useState(PAGE_SIZE);
-  const models = useSubscription<IndexModel[]>(
+  const { items, loadMore } = usePagedSubscription<IndexModel>(
     'top models',
-    ({ pricing }, observer) => pricing.watchTopModels(count, observer),
-    count,
+    PAGE_SIZE,
+    ({ pricing }, maxCount, observer) => pricing.watchTopModels(maxCount, observer),
   );
-  function loadMore() {
-    if (models.data?.length === count) setCount(count + PAGE_SIZE);
-  }
-  return { models, isTruncated: false, loadMore };
+  return { models: items, isTruncated: false, loadMore };
 }
 
 /** Searches the model names on the device, then subscribes to the matching models only. */

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { Observer, Unsubscribe } from '@/types/Observer';
-import type { LazyServices } from '../core/services';
-import { type Loadable, useSubscription } from '../core/useSubscription';
+import type { LazyServices } from './services';
+import { type Loadable, useSubscription } from './useSubscription';
 
 export interface PagedList<T> {
   items: Loadable<T[]>;
@@ -9,7 +9,7 @@ export interface PagedList<T> {
   loadMore(): void;
 }
 
-/** Subscribes to the first `pageSize` items of a query. `loadMore` adds another page. */
+/** Subscribes to the first `pageSize` items of a query. `loadMore` adds a page if `hasMore`. */
 export function usePagedSubscription<T>(
   key: string,
   pageSize: number,
@@ -25,9 +25,9 @@ export function usePagedSubscription<T>(
     (services, observer) => subscribe(services, maxCount, observer),
     maxCount,
   );
-  return {
-    items,
-    hasMore: items.data?.length === maxCount,
-    loadMore: () => setMaxCount(maxCount + pageSize),
-  };
+  const hasMore = items.data?.length === maxCount;
+  function loadMore() {
+    if (hasMore) setMaxCount(maxCount + pageSize);
+  }
+  return { items, hasMore, loadMore };
 }
