@@ -1,17 +1,16 @@
 import type { InboxFilter } from '@/domain/chat/inbox';
 import type { Conversation, Message, ObservedMessage } from '@/domain/chat/types';
-import { hasErrorCode } from '@/domain/errors/AppError';
 import type { Observer } from '@/types/Observer';
 import type { Backend } from '../firebase/connectBackend';
-import { toDocument, watchDocument, watchQuery } from '../firebase/documents';
+import { toDocument, watchDocumentIfReadable, watchQuery } from '../firebase/documents';
 import { waitForWrite } from '../firebase/waitForWrite';
+import { readListing } from '../listings/listingDocuments';
 import {
   getConversationRef,
   queryInbox,
   queryMessages,
   queryUnreadConversations,
 } from './chatDocuments';
-import { readListing } from './readListing';
 import { createMessageQueue, type NewMessage } from './sendMessage';
 
 export function createChatService({ db, callFunction }: Backend) {
@@ -29,13 +28,7 @@ export function createChatService({ db, callFunction }: Backend) {
 
     /** Emits null if the conversation is missing or belongs to other users. */
     watchConversation: (id: string, observer: Observer<Conversation | null>) =>
-      watchDocument<Conversation>(getConversationRef(db, id), {
-        next: observer.next,
-        error: (error) =>
-          hasErrorCode(error, 'common.errors.forbidden')
-            ? observer.next(null)
-            : observer.error(error),
-      }),
+      watchDocumentIfReadable(getConversationRef(db, id), observer),
 
     watchMessages: (
       conversationId: string,

@@ -7,9 +7,9 @@ import { isOnSale } from '@/domain/listings/visibility';
 import { createPairId } from '@/domain/storage/ids';
 import { readDocument } from '../firebase/documents';
 import { commitRateLimitedBatch, readRateLimitError } from '../firebase/quota';
+import { readListing } from '../listings/listingDocuments';
 import { addMessageWrites, getConversationRef, getMessageRef } from './chatDocuments';
 import { readContactError } from './readContactError';
-import { readListing } from './readListing';
 
 export interface NewMessage {
   /** Client-generated. Sending the same id again has no effect. */

@@ -1,10 +1,9 @@
-import { doc } from 'firebase/firestore';
-import { hasErrorCode } from '@/domain/errors/AppError';
 import type { Listing } from '@/domain/listings/types';
 import { isDocumentId } from '@/domain/storage/ids';
 import type { Observer, Unsubscribe } from '@/types/Observer';
 import type { Backend } from '../firebase/connectBackend';
-import { watchDocument } from '../firebase/documents';
+import { watchDocumentIfReadable } from '../firebase/documents';
+import { getListingRef } from '../listings/listingDocuments';
 
 export const createDetailService = ({ db }: Backend) => ({
   /** Emits null if the listing is missing or not readable by this user. */
@@ -13,12 +12,6 @@ export const createDetailService = ({ db }: Backend) => ({
       observer.next(null);
       return () => undefined;
     }
-    return watchDocument<Listing>(doc(db, 'listings', id), {
-      next: observer.next,
-      error: (error) =>
-        hasErrorCode(error, 'common.errors.forbidden')
-          ? observer.next(null)
-          : observer.error(error),
-    });
+    return watchDocumentIfReadable(getListingRef(db, id), observer);
   },
 });

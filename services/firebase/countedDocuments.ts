@@ -4,7 +4,6 @@ import {
   type Firestore,
   getDocFromServer,
   increment,
-  serverTimestamp,
   type WriteBatch,
   writeBatch,
 } from 'firebase/firestore';
@@ -12,6 +11,7 @@ import { MAX_BLOCK_COUNT } from '@/domain/blocks/limits';
 import { AppError } from '@/domain/errors/AppError';
 import { SAVED_LIMITS } from '@/domain/saved/limits';
 import { rethrowFirebaseError } from './mapFirebaseError';
+import { addQuotaUpdate, getQuotaRef } from './quotaDocument';
 import { waitForWrite } from './waitForWrite';
 
 const QUOTAS = {
@@ -27,12 +27,9 @@ interface CountedDocument {
   userId: string;
 }
 
-const getQuotaRef = (db: Firestore, { userId, collectionName }: CountedDocument) =>
-  doc(db, 'users', userId, 'quotas', collectionName);
-
 function createQuotaBatch(db: Firestore, target: CountedDocument, delta: 1 | -1): WriteBatch {
-  const quota = { count: increment(delta), usedAt: serverTimestamp(), usedFor: target.id };
-  return writeBatch(db).set(getQuotaRef(db, target), quota, { merge: true });
+  const ref = getQuotaRef(db, target.userId, target.collectionName);
+  return addQuotaUpdate(writeBatch(db), ref, { count: increment(delta), usedFor: target.id });
 }
 
 /** Does nothing if `target` exists. Throws an `AppError` that names the limit if it is reached. */
@@ -44,7 +41,7 @@ export async function createCountedDocument(
   const ref = doc(db, target.collectionName, target.id);
   const [existing, quota] = await Promise.all([
     getDocFromServer(ref),
-    getDocFromServer(getQuotaRef(db, target)),
+    getDocFromServer(getQuotaRef(db, target.userId, target.collectionName)),
   ]).catch(rethrowFirebaseError);
   if (existing.exists()) return;
   const { max, errorCode } = QUOTAS[target.collectionName];

@@ -8,7 +8,7 @@ import {
   type QuerySnapshot,
   type SnapshotMetadata,
 } from 'firebase/firestore';
-import { AppError } from '@/domain/errors/AppError';
+import { AppError, hasErrorCode } from '@/domain/errors/AppError';
 import { withDates } from '@/domain/storage/withDates';
 import { SECOND } from '@/domain/time/durations';
 import type { Observer, Unsubscribe } from '@/types/Observer';
@@ -71,6 +71,17 @@ export const watchDocument = <T>(
     observer,
     toDocumentOrNull<T>,
   );
+
+/** Like `watchDocument`, but emits null instead of an error if the rules deny the read. */
+export const watchDocumentIfReadable = <T>(
+  ref: DocumentReference,
+  observer: Observer<T | null>,
+): Unsubscribe =>
+  watchDocument<T>(ref, {
+    next: observer.next,
+    error: (error) =>
+      hasErrorCode(error, 'common.errors.forbidden') ? observer.next(null) : observer.error(error),
+  });
 
 /** Always give `query` a `limit`: each reconnection is billed as a full read. */
 export const watchQuery = <T>(

@@ -1,5 +1,4 @@
 import {
-  doc,
   type Firestore,
   increment,
   serverTimestamp,
@@ -10,18 +9,14 @@ import { AppError, hasErrorCode } from '@/domain/errors/AppError';
 import type { Quota, RateLimit } from '@/domain/limits/quota';
 import { readDocument } from './documents';
 import { rethrowFirebaseError } from './mapFirebaseError';
+import { addQuotaUpdate, getQuotaRef, type QuotaUpdate } from './quotaDocument';
 
-interface RateLimitedWrite {
+interface RateLimitedWrite extends Pick<QuotaUpdate, 'usedFor'> {
   userId: string;
   limit: RateLimit;
-  /** Identifies the document that is counted, as `isCountedInQuota` in the rules expects. */
-  usedFor: string;
   /** Called once per attempt. */
   addWrites(batch: WriteBatch): void;
 }
-
-const getQuotaRef = (db: Firestore, userId: string, limit: RateLimit) =>
-  doc(db, 'users', userId, 'quotas', limit.name);
 
 /**
  * Commits a batch together with its quota update, without reading first and without the device
@@ -31,11 +26,10 @@ export async function commitRateLimitedBatch(
   db: Firestore,
   { userId, limit, usedFor, addWrites }: RateLimitedWrite,
 ): Promise<void> {
-  function commitBatch(windowFields: object) {
+  function commitBatch(windowFields: Omit<QuotaUpdate, 'usedFor'>) {
     const batch = writeBatch(db);
     addWrites(batch);
-    const quota = { ...windowFields, usedAt: serverTimestamp(), usedFor };
-    batch.set(getQuotaRef(db, userId, limit), quota, { merge: true });
+    addQuotaUpdate(batch, getQuotaRef(db, userId, limit.name), { ...windowFields, usedFor });
     return batch.commit().catch(rethrowFirebaseError);
   }
 
@@ -49,6 +43,6 @@ export async function commitRateLimitedBatch(
 
 /** Explains a denied `commitRateLimitedBatch`: resolves to `limit.error` if the window is full. */
 export async function readRateLimitError(db: Firestore, userId: string, limit: RateLimit) {
-  const quota = await readDocument<Quota>(getQuotaRef(db, userId, limit));
+  const quota = await readDocument<Quota>(getQuotaRef(db, userId, limit.name));
   return quota && quota.count >= limit.max ? new AppError(limit.error, { max: limit.max }) : null;
 }

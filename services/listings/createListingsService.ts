@@ -1,13 +1,4 @@
-import {
-  collection,
-  collectionGroup,
-  doc,
-  limit,
-  orderBy,
-  type Query,
-  query,
-  where,
-} from 'firebase/firestore';
+import { collectionGroup, doc, limit, orderBy, type Query, query, where } from 'firebase/firestore';
 import { hasErrorCode } from '@/domain/errors/AppError';
 import type { ListingCommand, ListingSubmission } from '@/domain/listings/api';
 import {
@@ -20,6 +11,7 @@ import { isDocumentId } from '@/domain/storage/ids';
 import type { Observer } from '@/types/Observer';
 import type { Backend } from '../firebase/connectBackend';
 import { readDocument, watchDocument, watchQuery } from '../firebase/documents';
+import { getListingRef, getListingsCollection } from './listingDocuments';
 
 const buildSellerQuery = (source: Query, sellerId: string, maxCount: number) =>
   query(source, where('sellerId', '==', sellerId), orderBy('createdAt', 'desc'), limit(maxCount));
@@ -38,7 +30,7 @@ export function createListingsService({ db, callFunction }: Backend) {
       if (!isDocumentId(id)) return null;
       try {
         const [listing, review] = await Promise.all([
-          readDocument<Listing>(doc(db, 'listings', id)),
+          readDocument<Listing>(getListingRef(db, id)),
           readDocument<ListingReview>(getReviewRef(id)),
         ]);
         if (!listing || !review) return null;
@@ -54,7 +46,7 @@ export function createListingsService({ db, callFunction }: Backend) {
       watchDocument(getReviewRef(id), observer),
 
     watchSellerListings: (sellerId: string, maxCount: number, observer: Observer<Listing[]>) =>
-      watchQuery(buildSellerQuery(collection(db, 'listings'), sellerId, maxCount), observer),
+      watchQuery(buildSellerQuery(getListingsCollection(db), sellerId, maxCount), observer),
 
     watchSellerReviews: (sellerId: string, maxCount: number, observer: Observer<ListingReview[]>) =>
       watchQuery(buildSellerQuery(collectionGroup(db, 'sellerOnly'), sellerId, maxCount), observer),

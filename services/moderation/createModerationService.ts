@@ -1,12 +1,11 @@
-import { collection, doc, limit, orderBy, query, where } from 'firebase/firestore';
+import { collection, limit, orderBy, query, where } from 'firebase/firestore';
 import type { CallInput } from '@/domain/api/calls';
-import { hasErrorCode } from '@/domain/errors/AppError';
-import type { Listing } from '@/domain/listings/types';
 import { MAX_CASE_REPORT_COUNT } from '@/domain/moderation/limits';
 import type { CaseFields, LogEntry, Report, ReportTarget } from '@/domain/moderation/types';
 import type { Observer } from '@/types/Observer';
 import type { Backend } from '../firebase/connectBackend';
-import { readDocument, readQuery, watchQuery } from '../firebase/documents';
+import { readQuery, watchQuery } from '../firebase/documents';
+import { readListing } from '../listings/listingDocuments';
 
 const IS_OPEN = where('status', '==', 'open');
 const OLDEST_FIRST = orderBy('createdAt');
@@ -29,14 +28,8 @@ export function createModerationService({ db, callFunction }: Backend) {
   const reports = collection(db, 'reports');
   const log = collection(db, 'moderationLog');
 
-  async function readPublicSellerId(listingId: string): Promise<string | null> {
-    try {
-      return (await readDocument<Listing>(doc(db, 'listings', listingId)))?.sellerId ?? null;
-    } catch (error) {
-      if (hasErrorCode(error, 'common.errors.forbidden')) return null;
-      throw error;
-    }
-  }
+  const readPublicSellerId = async (listingId: string) =>
+    (await readListing(db, listingId))?.sellerId ?? null;
 
   return {
     fileReport: (input: CallInput<'fileReport'>) => callFunction('fileReport', input),

@@ -9,9 +9,9 @@ import { findAmountError, type OfferTerms } from '@/domain/offers/offerTerms';
 import type { Offer } from '@/domain/offers/types';
 import { addMessageWrites } from '../chat/chatDocuments';
 import { readContactError } from '../chat/readContactError';
-import { readListing } from '../chat/readListing';
 import { readQuery } from '../firebase/documents';
 import { commitRateLimitedBatch, readRateLimitError } from '../firebase/quota';
+import { readListing } from '../listings/listingDocuments';
 import { getOfferRef, queryOffers } from './offerDocuments';
 
 async function readLatestOffer(db: Firestore, conversation: Conversation) {

@@ -5,6 +5,7 @@ import { getRecentlySoldStart } from '@/domain/sales/soldListing';
 import type { Observer } from '@/types/Observer';
 import type { Backend } from '../firebase/connectBackend';
 import { readQuery, watchQuery } from '../firebase/documents';
+import { getListingsCollection } from '../listings/listingDocuments';
 
 export const createSalesService = ({ db, callFunction }: Backend) => ({
   markSold: (listingId: string, soldPriceIls: number | null) =>
@@ -29,7 +30,7 @@ export const createSalesService = ({ db, callFunction }: Backend) => ({
   watchRecentlySold: (count: number, observer: Observer<Listing[]>) =>
     watchQuery(
       query(
-        collection(db, 'listings'),
+        getListingsCollection(db),
         where('status', '==', 'sold'),
         where('hidden', '==', false),
         where('soldAt', '>=', getRecentlySoldStart(new Date())),

@@ -20,12 +20,12 @@ import type {
 } from '@/domain/saved/types';
 import { createPairId } from '@/domain/storage/ids';
 import type { Observer } from '@/types/Observer';
-import { readListing } from '../chat/readListing';
 import type { Backend } from '../firebase/connectBackend';
 import { createCountedDocument, deleteCountedDocument } from '../firebase/countedDocuments';
 import { watchQuery } from '../firebase/documents';
 import { rethrowFirebaseError } from '../firebase/mapFirebaseError';
 import { waitForWrite } from '../firebase/waitForWrite';
+import { readListing } from '../listings/listingDocuments';
 
 export function createSavedService({ db }: Pick<Backend, 'db'>) {
   const buildOwnerQuery = (path: string, userId: string, timeField: string, maxCount: number) =>
