@@ -10,7 +10,7 @@ import { createPairId } from '@/domain/storage/ids';
 import { getUsersCollection } from '../account/collections';
 import { type DeferredWrite, readDocument } from '../core/documents';
 import type { Server } from '../core/server';
-import { getListingsCollection } from '../listings/collections';
+import { readListing } from '../listings/readListing';
 import { getSavedSearchesCollection } from '../saved/collections';
 import { getAlertsCollection } from './collections';
 import { sendPush } from './sendPush';
@@ -28,7 +28,7 @@ async function readSubjects({ db }: Server, content: AlertContent): Promise<Aler
   const listingId = getAlertListingId(content);
   const searchId = content.kind === 'searchMatches' ? content.savedSearchId : null;
   return {
-    listing: listingId ? await readDocument(getListingsCollection(db).doc(listingId)) : null,
+    listing: listingId ? await readListing(db, listingId) : null,
     search: searchId ? await readDocument(getSavedSearchesCollection(db).doc(searchId)) : null,
   };
 }

@@ -7,7 +7,7 @@ import type { Job } from '../core/area';
 import { readDocument, readDocuments } from '../core/documents';
 import { processDocuments } from '../core/processDocuments';
 import type { Server } from '../core/server';
-import { getListingsCollection } from '../listings/collections';
+import { readListing } from '../listings/readListing';
 import { getSavedSearchesCollection } from '../saved/collections';
 import { getSearchMatchesCollection, type SearchMatch } from './collections';
 import { hasBlockedSeller } from './hasBlockedSeller';
@@ -18,7 +18,7 @@ export const getNextAlertTime = ({ lastNotifiedAt }: SavedSearch): Date =>
   lastNotifiedAt ? after(lastNotifiedAt, ALERT_LIMITS.searchIntervalMs) : new Date(0);
 
 async function isStillMatch(server: Server, search: SavedSearch, listingId: string) {
-  const listing = await readDocument(getListingsCollection(server.db).doc(listingId));
+  const listing = await readListing(server.db, listingId);
   if (!listing || !isOnSale(listing) || !matchesCriteria(search, listing)) return false;
   return !(await hasBlockedSeller(server, search.userId, listing));
 }

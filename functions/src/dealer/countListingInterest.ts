@@ -3,9 +3,8 @@ import { z } from 'zod';
 import type { ListingInterest } from '@/domain/dealer/api';
 import { STOCK_BATCH_SIZE } from '@/domain/dealer/limits';
 import type { Callable } from '../core/area';
-import { readDocument } from '../core/documents';
 import { plainIdSchema } from '../core/schemas';
-import { getListingsCollection } from '../listings/collections';
+import { readListing } from '../listings/readListing';
 import { getOffersCollection } from '../offers/collections';
 import { getSavedWatchesCollection } from '../saved/collections';
 
@@ -29,7 +28,7 @@ export const countListingInterest: Callable<'countListingInterest'> = {
     const interestById: Record<string, ListingInterest> = {};
     await Promise.all(
       ids.map(async (id) => {
-        const listing = await readDocument(getListingsCollection(db).doc(id));
+        const listing = await readListing(db, id);
         if (listing?.sellerId === caller.id) interestById[id] = await readInterest(db, id);
       }),
     );

@@ -2,7 +2,8 @@ import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { AppError } from '@/domain/errors/AppError';
 import type { OwnedListing } from '@/domain/listings/review';
 import { readDocument } from '../core/documents';
-import { getListingsCollection, getReviewRef } from './collections';
+import { getReviewRef } from './collections';
+import { readListing } from './readListing';
 
 export async function readListingWithReview(
   db: Firestore,
@@ -10,7 +11,7 @@ export async function readListingWithReview(
   tx?: Transaction,
 ): Promise<OwnedListing | null> {
   const [listing, review] = await Promise.all([
-    readDocument(getListingsCollection(db).doc(listingId), tx),
+    readListing(db, listingId, tx),
     readDocument(getReviewRef(db, listingId), tx),
   ]);
   return listing && review && { listing, review };

@@ -6,15 +6,16 @@ import { readDocument } from '../core/documents';
 import { processDocuments } from '../core/processDocuments';
 import type { Server } from '../core/server';
 import { checkRevision } from './checkRevision';
-import { getListingsCollection, getReviewRef, getReviewsGroup } from './collections';
+import { getReviewRef, getReviewsGroup } from './collections';
 import { readListingWithReview } from './ownedListing';
+import { readListing } from './readListing';
 import { writeVerdict } from './writeVerdict';
 
 const RETRY_CONCURRENCY = 4;
 
 /** The check runs outside the transaction, which discards the result if `review` has changed. */
 async function decideRevision(server: Server, review: ListingReview): Promise<void> {
-  const listing = await readDocument(getListingsCollection(server.db).doc(review.listingId));
+  const listing = await readListing(server.db, review.listingId);
   if (!listing) return;
   const result = await checkRevision(server, { listing, review });
   await server.db.runTransaction(async (tx) => {

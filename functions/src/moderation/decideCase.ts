@@ -14,7 +14,7 @@ import type { Callable } from '../core/area';
 import { readDocument } from '../core/documents';
 import { documentIdSchema, plainIdSchema } from '../core/schemas';
 import type { Server } from '../core/server';
-import { getListingsCollection } from '../listings/collections';
+import { readListing } from '../listings/readListing';
 import { getSalesCollection } from '../sales/collections';
 import { getReportsCollection } from './collections';
 import { resolveReports } from './resolveReports';
@@ -41,7 +41,7 @@ async function readOpenReports(
 
 async function readTargetUserId({ db }: Server, tx: Transaction, target: ReportTarget) {
   if (target.type === 'user') return target.id;
-  const listing = await readDocument(getListingsCollection(db).doc(target.id), tx);
+  const listing = await readListing(db, target.id, tx);
   if (listing) return listing.sellerId;
   // A sale outlives its listing, and can still be voided.
   const sale = await readDocument(getSalesCollection(db).doc(target.id), tx);

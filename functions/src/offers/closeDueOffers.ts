@@ -11,13 +11,13 @@ import type { Job, Trigger } from '../core/area';
 import { readDocument } from '../core/documents';
 import { processDocuments } from '../core/processDocuments';
 import type { Server } from '../core/server';
-import { getListingsCollection } from '../listings/collections';
+import { readListing } from '../listings/readListing';
 import { getOffersCollection, queryPendingOffers } from './collections';
 
 /** Reads the documents on which the validity of a pending `offer` depends. */
 export async function readOfferContext(db: Firestore, tx: Transaction, offer: Offer) {
   const [listing, isBlocked] = await Promise.all([
-    readDocument(getListingsCollection(db).doc(offer.listingId), tx),
+    readListing(db, offer.listingId, tx),
     hasBlockBetween(db, offer, tx),
   ]);
   return { listing, isBlocked };

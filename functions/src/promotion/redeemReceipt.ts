@@ -8,7 +8,7 @@ import type { Callable } from '../core/area';
 import { readDocument } from '../core/documents';
 import { spendQuota } from '../core/quota';
 import { documentIdSchema } from '../core/schemas';
-import { getListingsCollection } from '../listings/collections';
+import { readListing } from '../listings/readListing';
 import { writeListing } from '../listings/writeListing';
 import { getPromotionsCollection } from './collections';
 
@@ -43,7 +43,7 @@ export const redeemReceipt: Callable<'redeemReceipt'> = {
       const existingPromotion = await readDocument(promotionRef, tx);
       if (existingPromotion) return toGrant(existingPromotion);
 
-      const listing = await readDocument(getListingsCollection(db).doc(listingId), tx);
+      const listing = await readListing(db, listingId, tx);
       if (!listing) throw new AppError('promotion.errors.notActive');
       if (listing.sellerId !== caller.id) throw new AppError('promotion.errors.notOwner');
       const now = server.now();

@@ -1,7 +1,7 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { type DeferredWrite, readDocument } from '../core/documents';
 import type { Server } from '../core/server';
-import { getListingsCollection } from '../listings/collections';
+import { readListing } from '../listings/readListing';
 import { writeListing } from '../listings/writeListing';
 import { getSalesCollection } from './collections';
 
@@ -15,7 +15,7 @@ export async function prepareSaleDecision(
   const saleRef = getSalesCollection(server.db).doc(saleId);
   const sale = await readDocument(saleRef, tx);
   if (!sale || sale.status === 'undone' || sale.status === status) return null;
-  const listing = await readDocument(getListingsCollection(server.db).doc(saleId), tx);
+  const listing = await readListing(server.db, saleId, tx);
   return () => {
     tx.update(saleRef, { status, isVoidedByModerator: status === 'voided', isIndexed: false });
     if (listing) writeListing(server, tx, listing, { ...listing, saleStatus: status });

@@ -10,6 +10,7 @@ import { getUsersCollection } from '../account/collections';
 import { readDocument, readDocuments } from '../core/documents';
 import type { Server } from '../core/server';
 import { getListingsCollection } from '../listings/collections';
+import { readListing } from '../listings/readListing';
 
 /** The content of a share page, as unescaped text. */
 export interface Preview {
@@ -36,7 +37,7 @@ export async function readListingPreview(
   id: string,
   language: Language,
 ): Promise<Preview | null> {
-  const listing = await readDocument(getListingsCollection(server.db).doc(id));
+  const listing = await readListing(server.db, id);
   if (!listing || !isPublic(listing)) return null;
   const t = translators[language];
   return {
