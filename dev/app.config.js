@@ -1,4 +1,4 @@
 const config = require('../app.config');
 
-// The same app, one folder down.
+// The root configuration, with asset paths made relative to this directory.
 module.exports = JSON.parse(JSON.stringify(config).replaceAll('"./assets/', '"../assets/'));

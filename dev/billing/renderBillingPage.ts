@@ -1,4 +1,5 @@
 import escapeHtml from 'escape-html';
+import { renderDevPage } from '../server/renderDevPage';
 import { type Outcome, OUTCOMES, type Receipt } from './createBillingLedger';
 
 const OUTCOME_LABELS: Record<Outcome, string> = {
@@ -23,15 +24,11 @@ export function renderBillingPage(currentOutcome: Outcome, receipts: Receipt[]):
       `<button name="outcome" value="${outcome}" aria-pressed="${outcome === currentOutcome}">${OUTCOME_LABELS[outcome]}</button>`,
   );
   const receiptItems = receipts.map(renderReceipt).reverse();
-  return `<!doctype html><html lang="en"><title>Mahog billing</title>
-    <meta name="viewport" content="width=device-width">
-    <style>
-      body { font: 15px/1.6 system-ui; max-width: 40rem; margin: 2rem auto; padding: 1rem }
-      button { min-height: 44px; margin: 2px; padding: 0 1rem; border: 1px solid; border-radius: 22px }
-      [aria-pressed=true] { background: black; color: white }
-    </style>
-    <h1>Billing</h1><p>The local app store. No money moves.</p>
+  return renderDevPage(
+    'Billing',
+    `<p>The local app store. No money moves.</p>
     <h2>Purchases will</h2>
     <form method="post" action="/billing/outcome">${outcomeButtons.join('')}</form>
-    <h2>Receipts</h2><ul>${receiptItems.join('') || '<li>No purchases yet.</li>'}</ul></html>`;
+    <h2>Receipts</h2><ul>${receiptItems.join('') || '<li>No purchases yet.</li>'}</ul>`,
+  );
 }

@@ -1,5 +1,6 @@
 import escapeHtml from 'escape-html';
 import { Router } from 'express';
+import { renderDevPage } from '../server/renderDevPage';
 import type { StackConfig } from '../stack/stackConfig';
 import { type Mail, readMail } from './readMail';
 
@@ -33,8 +34,5 @@ function renderMail({ email, requestType, oobLink }: Mail): string {
 export const createMailboxRouter = (stackConfig: StackConfig) =>
   Router().get('/', async (_request, response) => {
     const entries = (await readMail(stackConfig)).map(renderMail).join('');
-    response.send(`<!doctype html><html lang="en"><title>Mahog mailbox</title>
-      <meta name="viewport" content="width=device-width">
-      <style>body{font:15px/1.6 system-ui;max-width:36rem;margin:2rem auto;padding:1rem}li{margin:1rem 0}</style>
-      <h1>Mailbox</h1><ul>${entries || '<li>No unused mail.</li>'}</ul></html>`);
+    response.send(renderDevPage('Mailbox', `<ul>${entries || '<li>No unused mail.</li>'}</ul>`));
   });

@@ -1,4 +1,5 @@
 import escapeHtml from 'escape-html';
+import { renderDevPage } from '../server/renderDevPage';
 import type { StackConfig } from '../stack/stackConfig';
 import { readPushes } from './createPushSender';
 import { getPushPermission } from './pushPermission';
@@ -23,7 +24,4 @@ function renderUser(stackConfig: StackConfig, { uid, email }: { uid: string; ema
 export const renderPushPage = (
   stackConfig: StackConfig,
   users: { uid: string; email?: string }[],
-): string => `<!doctype html><html lang="en"><title>Mahog pushes</title>
-  <meta name="viewport" content="width=device-width">
-  <style>body{font:15px/1.6 system-ui;max-width:36rem;margin:auto;padding:1rem}h2{font-size:1rem}</style>
-  <h1>Pushes</h1>${users.map((user) => renderUser(stackConfig, user)).join('')}</html>`;
+): string => renderDevPage('Pushes', users.map((user) => renderUser(stackConfig, user)).join(''));
