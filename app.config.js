@@ -1,9 +1,9 @@
-const INK = '#0c0c0e';
-const asset = (name) => `./assets/${name}`;
+const BACKGROUND_COLOR = '#0c0c0e';
+const getAssetPath = (name) => `./assets/${name}`;
 
-// Sign-in links arrive on the Firebase project's own domain.
+// The host of email sign-in links, which the app registers as a deep-link domain.
 const authDomain = process.env.EXPO_PUBLIC_FIREBASE_AUTH_DOMAIN;
-const signInLinks = {
+const signInIntentFilter = {
   action: 'VIEW',
   autoVerify: true,
   category: ['BROWSABLE', 'DEFAULT'],
@@ -20,7 +20,7 @@ module.exports = {
   version: '1.0.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  icon: asset('icon.png'),
+  icon: getAssetPath('icon.png'),
   ios: {
     bundleIdentifier: 'app.mahog',
     supportsTablet: true,
@@ -28,10 +28,13 @@ module.exports = {
   },
   android: {
     package: 'app.mahog',
-    adaptiveIcon: { foregroundImage: asset('adaptive-icon.png'), backgroundColor: INK },
-    intentFilters: authDomain ? [signInLinks] : [],
+    adaptiveIcon: {
+      foregroundImage: getAssetPath('adaptive-icon.png'),
+      backgroundColor: BACKGROUND_COLOR,
+    },
+    intentFilters: authDomain ? [signInIntentFilter] : [],
   },
-  web: { output: 'single', favicon: asset('favicon.png'), themeColor: INK },
+  web: { output: 'single', favicon: getAssetPath('favicon.png'), themeColor: BACKGROUND_COLOR },
   locales: {
     he: {
       ios: {
@@ -43,7 +46,10 @@ module.exports = {
     },
   },
   plugins: [
-    ['expo-splash-screen', { image: asset('splash.png'), imageWidth: 160, backgroundColor: INK }],
+    [
+      'expo-splash-screen',
+      { image: getAssetPath('splash.png'), imageWidth: 160, backgroundColor: BACKGROUND_COLOR },
+    ],
     ['expo-localization', { supportedLocales: ['en', 'he'] }],
     ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
     [

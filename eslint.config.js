@@ -1,23 +1,26 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 
-const folders = (names, message) => ({
+const restrictDirectories = (names, message) => ({
   regex: `^(@/|(\\.\\./){2,})(${names.join('|')})(/|$)`,
   message,
 });
 
-const unshipped = folders(
+const devOnlyImports = restrictDirectories(
   ['dev', 'test', 'bench', 'scripts'],
-  'Shipped code is handed its stand-ins by an entry point in dev/.',
+  'Production code cannot import development code. Pass an adapter from the entry point in dev/.',
 );
-const firebase = { regex: '^@?firebase', message: 'Reach Firebase through a service.' };
-const react = { regex: '^(react|expo|zustand)', message: 'This layer runs without React.' };
-const serverOnly = {
+const firebaseImports = { regex: '^@?firebase', message: 'Access Firebase through services/.' };
+const reactImports = {
+  regex: '^(react|expo|zustand)',
+  message: 'This layer must not depend on React or Expo.',
+};
+const serverOnlyImports = {
   regex: '^zod|findAbuse$',
-  message: 'This is for the server, and stays out of the app.',
+  message: 'Import this module only in functions/, to keep it out of the app bundle.',
 };
 
-const paths = [
+const restrictedPaths = [
   {
     name: '@shopify/flash-list',
     importNames: ['FlashList'],
@@ -27,14 +30,20 @@ const paths = [
   {
     name: 'react-native',
     importNames: ['Alert'],
-    message: 'Alert does nothing in a browser. Use confirm() from hooks/shell/useConfirm.',
+    message:
+      'Alert does nothing in a browser. Use requestConfirmation from hooks/shell/useConfirm.',
   },
 ];
 
-const layer = (files, ...patterns) => ({
+const defineLayer = (files, ...patterns) => ({
   files,
   ignores: ['**/*.test.*'],
-  rules: { 'no-restricted-imports': ['error', { paths, patterns: [unshipped, ...patterns] }] },
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      { paths: restrictedPaths, patterns: [devOnlyImports, ...patterns] },
+    ],
+  },
 });
 
 const APP_LAYERS = ['app', 'components', 'hooks', 'services', 'constants', 'utils', 'types'];
@@ -48,7 +57,8 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
-      // The type checker already proves these, and faster.
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // Redundant with the type checker, and slower.
       'import/default': 'off',
       'import/export': 'off',
       'import/namespace': 'off',
@@ -56,53 +66,72 @@ module.exports = defineConfig([
       'import/no-named-as-default-member': 'off',
     },
   },
-  layer(['index.ts', '{app,constants,locales,types,utils}/**'], firebase, serverOnly),
-  layer(
+  defineLayer(
+    ['index.ts', '{app,constants,locales,types,utils}/**'],
+    firebaseImports,
+    serverOnlyImports,
+  ),
+  defineLayer(
     ['domain/**'],
-    firebase,
-    react,
-    serverOnly,
-    folders([...APP_LAYERS, 'functions'], 'domain/ imports no other layer.'),
-    { ...folders(['locales'], 'domain/ names messages by key only.'), allowTypeImports: true },
-  ),
-  layer(
-    ['services/**'],
-    serverOnly,
-    folders(['hooks', 'components', 'app', 'functions'], 'A service knows only domain/ and SDKs.'),
-  ),
-  layer(
-    ['hooks/**'],
-    firebase,
-    serverOnly,
-    folders(['components', 'app', 'functions'], 'A hook returns data, and knows no view.'),
+    firebaseImports,
+    reactImports,
+    serverOnlyImports,
+    restrictDirectories([...APP_LAYERS, 'functions'], 'domain/ cannot import another layer.'),
     {
-      ...folders(['services'], 'Use services() from hooks/core/services.'),
+      ...restrictDirectories(['locales'], 'domain/ can import only types from locales/.'),
       allowTypeImports: true,
     },
   ),
-  layer(
-    ['components/**'],
-    firebase,
-    serverOnly,
-    folders(['services', 'app', 'functions'], 'A component gets its data from a hook.'),
+  defineLayer(
+    ['services/**'],
+    serverOnlyImports,
+    restrictDirectories(
+      ['hooks', 'components', 'app', 'functions'],
+      'services/ cannot import UI or server code.',
+    ),
   ),
-  layer(
+  defineLayer(
+    ['hooks/**'],
+    firebaseImports,
+    serverOnlyImports,
+    restrictDirectories(
+      ['components', 'app', 'functions'],
+      'hooks/ cannot import views or server code.',
+    ),
+    {
+      ...restrictDirectories(
+        ['services'],
+        'Use getServices or loadLazyServices from hooks/core/services.',
+      ),
+      allowTypeImports: true,
+    },
+  ),
+  defineLayer(
+    ['components/**'],
+    firebaseImports,
+    serverOnlyImports,
+    restrictDirectories(
+      ['services', 'app', 'functions'],
+      'components/ must access data through hooks/.',
+    ),
+  ),
+  defineLayer(
     ['functions/**'],
-    react,
-    folders(APP_LAYERS, 'The server shares only domain/ and locales/.'),
+    reactImports,
+    restrictDirectories(APP_LAYERS, 'functions/ can import only domain/ and locales/.'),
   ),
   {
     files: ['index.ts', '{app,components,hooks,services}/**'],
     rules: {
       'no-restricted-globals': [
         'error',
-        { name: '__DEV__', message: 'Hand the difference in from the entry point in dev/.' },
+        { name: '__DEV__', message: 'Pass development behaviour from the entry point in dev/.' },
       ],
       'no-restricted-syntax': [
         'error',
         {
           selector: 'Property[key.name=/^(margin|padding|border)(Left|Right)/]',
-          message: 'Use Start or End, which mirror in Hebrew.',
+          message: 'Use Start or End, which are mirrored in RTL.',
         },
         {
           selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
@@ -112,7 +141,7 @@ module.exports = defineConfig([
     },
   },
   {
-    // Playwright's fixtures take `{}` when they need nothing, and call a `use` that isn't React's.
+    // Playwright fixtures can destructure `{}`, and their `use` callback is not a React hook.
     files: ['test/**', 'bench/**'],
     rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' },
   },

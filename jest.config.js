@@ -1,17 +1,19 @@
-const shared = {
+const sharedConfig = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/(dist|\\.data)/'],
 };
 
 /** Packages that ship only as ES modules, which Jest has to transform. */
-const transforming = (packages) => [`/node_modules/(?!(.*/node_modules/)?(${packages.join('|')}))`];
+const buildTransformIgnorePatterns = (packages) => [
+  `/node_modules/(?!(.*/node_modules/)?(${packages.join('|')}))`,
+];
 
-const inNode = (displayName, testMatch) => ({
-  ...shared,
+const createNodeProject = (displayName, testMatch) => ({
+  ...sharedConfig,
   displayName,
   testMatch: testMatch.map((pattern) => `<rootDir>/${pattern}`),
   transform: { '\\.m?[jt]s$': '@swc/jest' },
-  transformIgnorePatterns: transforming(['jose/', 'p-map/']),
+  transformIgnorePatterns: buildTransformIgnorePatterns(['jose/', 'p-map/']),
 });
 
 function buildPhoneTransform(platform) {
@@ -21,13 +23,13 @@ function buildPhoneTransform(platform) {
   return { [pattern]: [transformer, { ...options, plugins }] };
 }
 
-const onPhone = (platform) => ({
-  ...shared,
+const createPhoneProject = (platform) => ({
+  ...sharedConfig,
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/**/*.test.tsx'],
   moduleNameMapper: {
-    ...shared.moduleNameMapper,
+    ...sharedConfig.moduleNameMapper,
     // The entry that Metro uses. Worklets of the CommonJS build capture all of react-native.
     '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
   },
@@ -36,7 +38,7 @@ const onPhone = (platform) => ({
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/phoneSetup.ts'],
   fakeTimers: { enableGlobally: true },
-  transformIgnorePatterns: transforming([
+  transformIgnorePatterns: buildTransformIgnorePatterns([
     '@?react-native',
     '@?expo',
     '@react-navigation',
@@ -51,10 +53,10 @@ const onPhone = (platform) => ({
 module.exports = {
   testTimeout: 120_000,
   projects: [
-    inNode('unit', ['!(test|node_modules)/**/*.test.ts', 'test/formats/**/*.test.ts']),
-    inNode('rules', ['test/rules/**/*.test.ts']),
-    inNode('functions', ['test/functions/**/*.test.ts']),
-    onPhone('ios'),
-    onPhone('android'),
+    createNodeProject('unit', ['!(test|node_modules)/**/*.test.ts', 'test/formats/**/*.test.ts']),
+    createNodeProject('rules', ['test/rules/**/*.test.ts']),
+    createNodeProject('functions', ['test/functions/**/*.test.ts']),
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
   ],
 };

@@ -8,7 +8,7 @@ import { useT } from '@/hooks/language/useLanguage';
 import type { Destinations } from '@/types/navigation';
 import { loadLazyChunk, useLazyChunk } from './useLazyChunk';
 
-export type LazyScreenName = Exclude<keyof Destinations, 'Home'>;
+type LazyScreenName = Exclude<keyof Destinations, 'Home'>;
 
 interface Props {
   route: { name: LazyScreenName };
@@ -20,8 +20,8 @@ const loadChunk = () => void loadLazyChunk().catch(toAppError);
 export function LazyScreen({ route }: Props) {
   const t = useT();
   const { chunk, error } = useLazyChunk();
-  const online = useOnline();
-  useEffect(() => loadChunk(), [online]);
+  const isOnline = useOnline();
+  useEffect(() => loadChunk(), [isOnline]);
 
   if (!chunk) {
     return (

@@ -42,11 +42,11 @@ runScript(async () => {
       for (const { email, description } of Object.values(LOGINS))
         console.log(`  ${email.padEnd(26)}${description}`);
     })();
-    const stoppedOnRequest = await Promise.race([
+    const isStopRequested = await Promise.race([
       stack.exited,
       initialization.then(() => stack.exited),
     ]);
-    if (!stoppedOnRequest) throw new Error('Mahog stopped, because one of its processes failed.');
+    if (!isStopRequested) throw new Error('Mahog stopped, because one of its processes failed.');
   } finally {
     await stack.stop();
     if (empty) rmSync(stackConfig.dataDir, { recursive: true });

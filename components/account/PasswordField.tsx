@@ -5,7 +5,7 @@ import { IconButton } from '../ui/IconButton';
 
 export function PasswordField(props: Omit<FieldProps, 'label'>) {
   const t = useT();
-  const [shown, setShown] = useState(false);
+  const [isVisible, setIsVisible] = useState(false);
   return (
     <Field
       testID="password"
@@ -15,13 +15,13 @@ export function PasswordField(props: Omit<FieldProps, 'label'>) {
       leftToRight
       autoCapitalize="none"
       autoCorrect={false}
-      secureTextEntry={!shown}
+      secureTextEntry={!isVisible}
       end={
         <IconButton
-          icon={shown ? 'eye-off-outline' : 'eye-outline'}
+          icon={isVisible ? 'eye-off-outline' : 'eye-outline'}
           color="secondary"
-          label={t(shown ? 'account.hidePassword' : 'account.showPassword')}
-          onPress={() => setShown(!shown)}
+          label={t(isVisible ? 'account.hidePassword' : 'account.showPassword')}
+          onPress={() => setIsVisible(!isVisible)}
         />
       }
     />

@@ -10,7 +10,11 @@ import { FieldError } from '../ui/FieldLayout';
 import { Row, Stack } from '../ui/Stack';
 import { PasswordField } from './PasswordField';
 
-const VERBATIM = { leftToRight: true, autoCapitalize: 'none', autoCorrect: false } as const;
+const CREDENTIAL_INPUT_PROPS = {
+  leftToRight: true,
+  autoCapitalize: 'none',
+  autoCorrect: false,
+} as const;
 
 export function WelcomeFields({ step, form, updateForm, getFieldError, submit }: WelcomeState) {
   const t = useT();
@@ -39,7 +43,7 @@ export function WelcomeFields({ step, form, updateForm, getFieldError, submit }:
       {hasField('email') && (
         <Field
           {...getFieldProps('email')}
-          {...VERBATIM}
+          {...CREDENTIAL_INPUT_PROPS}
           label={t('account.email')}
           inputMode="email"
           autoComplete="email"
@@ -57,7 +61,7 @@ export function WelcomeFields({ step, form, updateForm, getFieldError, submit }:
       {hasField('link') && (
         <Field
           {...getFieldProps('link')}
-          {...VERBATIM}
+          {...CREDENTIAL_INPUT_PROPS}
           label={t('account.pastedLink')}
           inputMode="url"
         />

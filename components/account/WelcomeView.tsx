@@ -24,7 +24,7 @@ export function WelcomeView() {
       <View style={[styles.picture, wide && styles.widePicture]}>
         <LiveDial size={wide ? Math.min(width * 0.56, height * 0.92) : height * 0.84} />
       </View>
-      <Row justify="space-between" style={styles.head}>
+      <Row justify="space-between" style={styles.header}>
         <Wordmark />
         <IconButton
           icon="close"
@@ -59,7 +59,7 @@ const useStyles = createThemedStyles((colors) => ({
     overflow: 'hidden',
   },
   widePicture: { start: '40%' },
-  head: { paddingHorizontal: space.md, paddingTop: space.ms },
+  header: { paddingHorizontal: space.md, paddingTop: space.ms },
   wideForm: { width: '40%' },
   form: { ...centred, flexGrow: 1, padding: space.md, paddingBottom: space.huge },
 }));

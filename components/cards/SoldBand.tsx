@@ -9,7 +9,7 @@ export function SoldBand() {
   const styles = useStyles();
   return (
     <View style={styles.cover}>
-      <View style={[styles.cover, styles.dim]} />
+      <View style={[styles.cover, styles.overlay]} />
       <View style={styles.band}>
         <Text variant="eyebrow" color="onInk" align="center">
           {t('common.sold')}
@@ -27,7 +27,7 @@ const useStyles = createThemedStyles((colors) => ({
     overflow: 'hidden',
     pointerEvents: 'none',
   },
-  dim: { backgroundColor: colors.page, opacity: 0.3 },
+  overlay: { backgroundColor: colors.page, opacity: 0.3 },
   band: {
     marginHorizontal: '-20%',
     paddingVertical: 7,

@@ -10,10 +10,10 @@ import { Text } from '../ui/Text';
 export function BulkProgress({ rows }: { rows: BulkRow[] }) {
   const t = useT();
   const styles = useStyles();
-  const doneCount = rows.filter(({ status }) => status === 'done').length;
+  const completedCount = rows.filter(({ status }) => status === 'done').length;
   const failedCount = rows.filter(({ status }) => status === 'failed').length;
-  const percent = Math.round((100 * (doneCount + failedCount)) / rows.length);
-  const label = t('dealer.progress', { done: doneCount, total: rows.length });
+  const percent = Math.round((100 * (completedCount + failedCount)) / rows.length);
+  const label = t('dealer.progress', { done: completedCount, total: rows.length });
   return (
     <Stack gap="sm">
       <Text variant="strong" aria-live="polite">

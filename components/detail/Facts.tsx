@@ -12,7 +12,8 @@ type Fact = 'reference' | 'year' | 'condition' | 'city' | 'box' | 'papers';
 export function Facts({ watch }: { watch: Pick<ListingSummary, Fact> }) {
   const t = useT();
   const language = useLanguage();
-  const formatIncluded = (has: boolean) => t(has ? 'detail.included' : 'detail.notIncluded');
+  const formatIncluded = (isIncluded: boolean) =>
+    t(isIncluded ? 'detail.included' : 'detail.notIncluded');
   const facts: [Fact, IconName, string | number | null][] = [
     ['reference', 'barcode-outline', watch.reference],
     ['year', 'calendar-outline', watch.year],

@@ -27,12 +27,12 @@ export function Gallery({ photoUrls, thumbUrl, width, height }: Props) {
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
   const getPhotoLabel = (index: number) =>
     t('detail.photo', { position: index + 1, total: photoUrls.length });
-  const several = photoUrls.length > 1;
+  const hasMultiplePhotos = photoUrls.length > 1;
 
   return (
     <Stack gap="ms">
       <DirectionView leftToRight style={[{ width, height }, wide && styles.rounded]}>
-        <Photo url={thumbUrl} alt="" instant style={styles.behind} />
+        <Photo url={thumbUrl} alt="" instant style={styles.placeholder} />
         <ScrollView
           ref={pager}
           horizontal
@@ -45,11 +45,15 @@ export function Gallery({ photoUrls, thumbUrl, width, height }: Props) {
         >
           {photoUrls.map((url, index) => (
             <Tappable key={url} label={getPhotoLabel(index)} onPress={() => setViewerIndex(index)}>
-              <Photo url={url} alt="" style={[{ width, height }, index === 0 && styles.clear]} />
+              <Photo
+                url={url}
+                alt=""
+                style={[{ width, height }, index === 0 && styles.transparent]}
+              />
             </Tappable>
           ))}
         </ScrollView>
-        {several && (
+        {hasMultiplePhotos && (
           <View style={styles.dots}>
             {photoUrls.map((url, index) => (
               <View key={url} style={[styles.dot, index === current && styles.currentDot]} />
@@ -57,7 +61,7 @@ export function Gallery({ photoUrls, thumbUrl, width, height }: Props) {
           </View>
         )}
       </DirectionView>
-      {wide && several && (
+      {wide && hasMultiplePhotos && (
         <Row wrap>
           {photoUrls.map((url, index) => (
             <Tappable
@@ -84,8 +88,8 @@ export function Gallery({ photoUrls, thumbUrl, width, height }: Props) {
 
 const useStyles = createThemedStyles((colors) => ({
   rounded: { overflow: 'hidden', borderRadius: radius.sheet },
-  behind: { position: 'absolute', inset: 0 },
-  clear: { backgroundColor: 'transparent' },
+  placeholder: { position: 'absolute', inset: 0 },
+  transparent: { backgroundColor: 'transparent' },
   dots: {
     position: 'absolute',
     bottom: space.ms,

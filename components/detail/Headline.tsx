@@ -26,7 +26,7 @@ export function Headline({
   const previousPrice = soldAt ? 0 : (listing?.previousPriceIls ?? 0);
   return (
     <Stack gap="sm">
-      <Row wrap style={styles.marks}>
+      <Row wrap style={styles.badges}>
         <Text variant="eyebrow" color="accentText">
           {soldAt
             ? t('detail.soldOn', { date: format.date(soldAt) })
@@ -45,7 +45,7 @@ export function Headline({
           {formatShekels(price)}
         </Text>
         {previousPrice > price && (
-          <Text color="muted" style={styles.struck}>
+          <Text color="muted" style={styles.strikethrough}>
             {formatShekels(previousPrice)}
           </Text>
         )}
@@ -61,6 +61,6 @@ export function Headline({
 }
 
 const styles = StyleSheet.create({
-  marks: { minHeight: 22 },
-  struck: { textDecorationLine: 'line-through' },
+  badges: { minHeight: 22 },
+  strikethrough: { textDecorationLine: 'line-through' },
 });

@@ -26,19 +26,19 @@ function DockTab({ tab, current, unread = 0 }: { tab: Tab; current: Tab; unread?
   const styles = useStyles();
   const { icon, name } = TABS[tab];
   const label = t(name);
-  const active = tab === current;
-  const color = active ? 'accentOnInk' : 'idleOnInk';
+  const isActive = tab === current;
+  const color = isActive ? 'accentOnInk' : 'idleOnInk';
   return (
     <Tappable
       label={unread > 0 ? t('common.nav.unread', { label, count: unread }) : label}
-      aria-current={active ? 'page' : undefined}
-      accessibilityState={{ selected: active }}
+      aria-current={isActive ? 'page' : undefined}
+      accessibilityState={{ selected: isActive }}
       onPress={() => openScreen(tab)}
-      style={styles.slot}
+      style={styles.tabButton}
     >
-      <View style={[styles.pill, active && styles.activePill]}>
+      <View style={[styles.pill, isActive && styles.activePill]}>
         <View>
-          <Icon name={active ? icon : `${icon}-outline`} size={22} color={color} />
+          <Icon name={isActive ? icon : `${icon}-outline`} size={22} color={color} />
           <CountBadge count={unread} />
         </View>
       </View>
@@ -61,7 +61,7 @@ export function Dock({ current, bottomInset }: { current: Tab; bottomInset: numb
     >
       <DockTab tab="Home" current={current} />
       <DockTab tab="Search" current={current} />
-      <Tappable label={t('common.nav.sell')} onPress={startSelling} style={styles.slot}>
+      <Tappable label={t('common.nav.sell')} onPress={startSelling} style={styles.tabButton}>
         <View style={styles.sell}>
           <Icon name="add" size={28} color="onAccent" />
         </View>
@@ -89,7 +89,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.ink,
     boxShadow: shadows.dock,
   },
-  slot: {
+  tabButton: {
     flex: 1,
     height: 64,
     alignItems: 'center',

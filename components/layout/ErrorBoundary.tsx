@@ -17,16 +17,16 @@ function CrashState({ retry }: { retry(): void }) {
   );
 }
 
-export class ErrorBoundary extends Component<{ children: ReactNode }, { crashed: boolean }> {
-  state = { crashed: false };
+export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError: boolean }> {
+  state = { hasError: false };
 
   static getDerivedStateFromError() {
-    return { crashed: true };
+    return { hasError: true };
   }
 
   render() {
-    return this.state.crashed ? (
-      <CrashState retry={() => this.setState({ crashed: false })} />
+    return this.state.hasError ? (
+      <CrashState retry={() => this.setState({ hasError: false })} />
     ) : (
       this.props.children
     );

@@ -24,15 +24,15 @@ function Layer({ source, turns }: { source: number; turns: number }) {
 
 /** Analogue clock showing the device time. The second hand is hidden under reduced motion. */
 export function LiveDial({ size, style }: { size: number; style?: StyleProp<ViewStyle> }) {
-  const reducedMotion = useReducedMotion();
-  const now = useNow(reducedMotion ? MINUTE : SECOND);
+  const isMotionReduced = useReducedMotion();
+  const now = useNow(isMotionReduced ? MINUTE : SECOND);
   const minutes = now.getMinutes() / 60;
   return (
     <View aria-hidden style={[{ width: size, height: size }, style]}>
       <Layer source={face} turns={0} />
       <Layer source={hourHand} turns={(now.getHours() + minutes) / 12} />
       <Layer source={minuteHand} turns={minutes} />
-      {!reducedMotion && <Layer source={secondHand} turns={now.getSeconds() / 60} />}
+      {!isMotionReduced && <Layer source={secondHand} turns={now.getSeconds() / 60} />}
     </View>
   );
 }

@@ -34,7 +34,7 @@ export function RangeBar({ estimate, priceIls }: { estimate: Estimate; priceIls:
   return (
     <DirectionView leftToRight accessible role="img" aria-label={label}>
       <View style={[styles.track, priceIls !== null && styles.markedTrack]}>
-        <View style={[styles.range, estimate.thin && styles.roughRange]} />
+        <View style={[styles.range, estimate.thin && styles.approximateRange]} />
         {priceIls !== null && (
           <View style={[styles.marker, { start: `${getMarkerPositionPct(priceIls, estimate)}%` }]}>
             <View style={styles.markerLabel}>
@@ -42,7 +42,7 @@ export function RangeBar({ estimate, priceIls }: { estimate: Estimate; priceIls:
                 {formatShekels(priceIls)}
               </Text>
             </View>
-            <View style={styles.knob} />
+            <View style={styles.markerDot} />
           </View>
         )}
       </View>
@@ -74,7 +74,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.mint,
   },
-  roughRange: { backgroundColor: colors.muted },
+  approximateRange: { backgroundColor: colors.muted },
   marker: {
     position: 'absolute',
     bottom: (TRACK_HEIGHT - KNOB_SIZE) / 2,
@@ -89,7 +89,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.solid,
   },
-  knob: {
+  markerDot: {
     width: KNOB_SIZE,
     height: KNOB_SIZE,
     borderRadius: radius.pill,

@@ -9,12 +9,12 @@ import { createThemedStyles } from '@/hooks/theme/useColors';
 import { useLayout } from '@/hooks/theme/useLayout';
 import { TIER_ICONS } from '../cards/TierPill';
 import { Icon } from '../ui/Icon';
+import { IconLine } from '../ui/IconLine';
 import { Divider } from '../ui/Panel';
 import { Pill } from '../ui/Pill';
 import { Row, Stack } from '../ui/Stack';
 import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
-import { IconLine } from './IconLine';
 
 interface Props {
   option: TierOption;
@@ -51,7 +51,7 @@ export function TierCard({ option, currentTier, isSelected, onSelect }: Props) {
       style={[styles.card, wide && styles.wideCard, isSelected && styles.selectedCard]}
     >
       <Row gap="ms">
-        <View style={[styles.emblem, { backgroundColor: TIER_FILLS[tier] }]}>
+        <View style={[styles.tierIcon, { backgroundColor: TIER_FILLS[tier] }]}>
           <Icon name={TIER_ICONS[tier]} size={18} color="onFrost" />
         </View>
         <Stack fill>
@@ -101,6 +101,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   wideCard: { flex: 1 },
   selectedCard: { borderColor: colors.mint, backgroundColor: colors.mintTint },
-  emblem: { padding: space.sm, borderRadius: radius.pill },
+  tierIcon: { padding: space.sm, borderRadius: radius.pill },
   features: { flexGrow: 1 },
 }));

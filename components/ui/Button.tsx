@@ -58,7 +58,7 @@ export function Button({
         styles.button,
         large && styles.large,
         bar && styles.bar,
-        variant === 'text' && styles.bare,
+        variant === 'text' && styles.textVariant,
         fill && { backgroundColor: colors[fill] },
         border && { borderWidth: 1, borderColor: colors[border] },
         style,
@@ -89,6 +89,6 @@ const styles = StyleSheet.create({
   },
   large: { minHeight: FIELD_HEIGHT, paddingHorizontal: space.lg },
   bar: { borderRadius: radius.field, paddingHorizontal: space.ms },
-  bare: { paddingHorizontal: space.sm },
+  textVariant: { paddingHorizontal: space.sm },
   label: { flexShrink: 1 },
 });

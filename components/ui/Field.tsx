@@ -10,11 +10,17 @@ export interface FieldProps extends InputProps, FieldLayoutProps {
 }
 
 export function Field({ label, hint, error, start, end, ...input }: FieldProps) {
-  const frame = useFieldStyles();
-  const [focused, setFocused] = useState(false);
+  const fieldStyles = useFieldStyles();
+  const [isFocused, setIsFocused] = useState(false);
   return (
     <FieldLayout label={label} hint={hint} error={error}>
-      <View style={[frame.box, error ? frame.invalid : null, focused && frame.focused]}>
+      <View
+        style={[
+          fieldStyles.box,
+          error ? fieldStyles.invalid : null,
+          isFocused && fieldStyles.focused,
+        ]}
+      >
         {start}
         <Input
           {...input}
@@ -24,11 +30,11 @@ export function Field({ label, hint, error, start, end, ...input }: FieldProps) 
           aria-invalid={Boolean(error)}
           style={[input.multiline && styles.multiline, input.style]}
           onFocus={(event) => {
-            setFocused(true);
+            setIsFocused(true);
             input.onFocus?.(event);
           }}
           onBlur={(event) => {
-            setFocused(false);
+            setIsFocused(false);
             input.onBlur?.(event);
           }}
         />

@@ -11,7 +11,7 @@ interface Props extends Omit<TappableProps, 'children'> {
   label: string;
   icon: IconName;
   color?: ColorName;
-  /** Draws a circle behind the icon. Over a photo, use `veil`. */
+  /** Draws a circle behind the icon. Over a photo, use `scrim`. */
   fill?: ColorName;
   unread?: number;
 }

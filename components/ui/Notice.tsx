@@ -59,9 +59,9 @@ export function ErrorNotice({ error }: { error: AppError | null }) {
 /** Visible only while offline. Render it next to controls that are disabled offline. */
 export function OfflineNotice() {
   const t = useT();
-  const online = useOnline();
+  const isOnline = useOnline();
   return (
-    !online && (
+    !isOnline && (
       <Notice tone="warning" icon="cloud-offline-outline" message={t('common.errors.offline')} />
     )
   );

@@ -21,7 +21,7 @@ export function Overlay({ label, onClose, children }: Props) {
       aria-label={label}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView style={styles.veil}>
+      <GestureHandlerRootView style={styles.backdrop}>
         <DirectionView style={styles.centre}>
           <View
             style={StyleSheet.absoluteFill}
@@ -36,6 +36,6 @@ export function Overlay({ label, onClose, children }: Props) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  veil: { flex: 1, backgroundColor: colors.scrim },
+  backdrop: { flex: 1, backgroundColor: colors.scrim },
   centre: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 }));

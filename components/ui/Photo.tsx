@@ -17,7 +17,7 @@ interface Props extends Pick<ImageProps, 'contentFit' | 'priority'> {
 
 export function Photo({ url, alt, instant, contentFit = 'cover', priority, style }: Props) {
   const styles = useStyles();
-  const reducedMotion = useReducedMotion();
+  const isMotionReduced = useReducedMotion();
   return (
     <View style={[styles.frame, style]}>
       {url ? (
@@ -28,7 +28,7 @@ export function Photo({ url, alt, instant, contentFit = 'cover', priority, style
           priority={priority}
           recyclingKey={url}
           draggable={false}
-          transition={reducedMotion || instant ? 0 : motion.quick}
+          transition={isMotionReduced || instant ? 0 : motion.quick}
           style={StyleSheet.absoluteFill}
         />
       ) : (

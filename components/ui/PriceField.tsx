@@ -10,13 +10,15 @@ import { Text } from './Text';
 export function PriceField({ value, hint, ...props }: FieldProps & { value: string }) {
   const t = useT();
   const parsed = parseShekels(value);
-  const showParsedValue =
+  const shouldShowParsedValue =
     parsed.ok && ![String(parsed.value), formatNumber(parsed.value)].includes(value.trim());
   return (
     <Field
       {...props}
       value={value}
-      hint={showParsedValue ? t('common.readAs', { price: formatShekels(parsed.value) }) : hint}
+      hint={
+        shouldShowParsedValue ? t('common.readAs', { price: formatShekels(parsed.value) }) : hint
+      }
       leftToRight
       autoCorrect={false}
       keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric'}

@@ -33,15 +33,15 @@ export function Select<Value extends string>({
   const t = useT();
   const frame = useFieldStyles();
   const styles = useStyles();
-  const [active, setActive] = useState(false);
+  const [isActive, setIsActive] = useState(false);
   const selectedLabel = options.find((option) => option.value === value)?.label;
-  const wheel = Platform.OS === 'ios';
+  const isWheelPicker = Platform.OS === 'ios';
   const accessibilityLabel = `${labelled.label}, ${selectedLabel ?? placeholder}`;
-  const close = () => setActive(false);
+  const close = () => setIsActive(false);
 
   function openWheel() {
     Keyboard.dismiss();
-    setActive(true);
+    setIsActive(true);
   }
 
   const picker = (
@@ -54,9 +54,9 @@ export function Select<Value extends string>({
       selectedValue={value}
       onValueChange={(picked) => onChange(picked)}
       itemStyle={styles.option}
-      {...(!wheel && {
+      {...(!isWheelPicker && {
         style: [styles.option, styles.invisible],
-        onFocus: () => setActive(true),
+        onFocus: () => setIsActive(true),
         onBlur: close,
       })}
     >
@@ -74,7 +74,7 @@ export function Select<Value extends string>({
           frame.box,
           styles.box,
           labelled.error ? frame.invalid : null,
-          active && frame.focused,
+          isActive && frame.focused,
         ]}
       >
         <Text
@@ -86,7 +86,7 @@ export function Select<Value extends string>({
           {selectedLabel ?? placeholder}
         </Text>
         <Icon name="chevron-down" size={18} color="secondary" />
-        {wheel ? (
+        {isWheelPicker ? (
           <Tappable
             label={accessibilityLabel}
             onPress={openWheel}
@@ -96,7 +96,7 @@ export function Select<Value extends string>({
           picker
         )}
       </View>
-      {wheel && active && (
+      {isWheelPicker && isActive && (
         <Sheet
           title={labelled.label}
           onClose={close}

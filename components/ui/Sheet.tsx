@@ -21,7 +21,7 @@ const SHEET_INPUT = {
     Platform.OS === 'web' ? TextInput : (BottomSheetTextInput as unknown as typeof TextInput),
 };
 
-const SLIDE = { duration: motion.slow, easing: Easing.bezier(...motion.curve) };
+const SLIDE_ANIMATION = { duration: motion.slow, easing: Easing.bezier(...motion.curve) };
 
 interface Props {
   title: string;
@@ -35,7 +35,7 @@ function Handle() {
   const styles = useStyles();
   return (
     <View style={styles.handle}>
-      <View style={styles.grip} />
+      <View style={styles.handleIndicator} />
     </View>
   );
 }
@@ -60,7 +60,7 @@ export function Sheet({ title, onClose, footer, children }: Props) {
         wide ? [styles.dialog, { marginBottom: keyboardHeight }] : { paddingBottom: insets.bottom },
       ]}
     >
-      <Row style={styles.head}>
+      <Row style={styles.header}>
         <Stack fill>
           <Text role="heading" aria-level={2} variant="heading">
             {title}
@@ -91,7 +91,7 @@ export function Sheet({ title, onClose, footer, children }: Props) {
           accessibilityLabel={null}
           backgroundComponent={null}
           handleComponent={Handle}
-          animationConfigs={SLIDE}
+          animationConfigs={SLIDE_ANIMATION}
           // Removes the container's `overflow: hidden`, which a browser scrolls when focus moves.
           detached={Platform.OS === 'web'}
           enablePanDownToClose
@@ -121,10 +121,15 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopEndRadius: radius.sheet,
     backgroundColor: colors.panel,
   },
-  grip: { width: 40, height: 4, borderRadius: radius.pill, backgroundColor: colors.outline },
+  handleIndicator: {
+    width: 40,
+    height: 4,
+    borderRadius: radius.pill,
+    backgroundColor: colors.outline,
+  },
   body: { backgroundColor: colors.panel },
   dialog: { width: 480, paddingTop: space.md, borderRadius: radius.sheet },
-  head: { paddingStart: space.lg, paddingEnd: space.ms },
+  header: { paddingStart: space.lg, paddingEnd: space.ms },
   content: { gap: space.md, padding: space.lg, paddingTop: space.sm },
   footer: {
     paddingHorizontal: space.lg,

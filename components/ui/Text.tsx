@@ -27,11 +27,11 @@ export function Text({
   ...props
 }: Props) {
   const colors = useColors();
-  const hebrew = useRightToLeft();
+  const isHebrew = useRightToLeft();
   // Native platforms swap `left` and `right` automatically in RTL.
   const [start, end] =
-    hebrew && Platform.OS === 'web' ? (['right', 'left'] as const) : (['left', 'right'] as const);
-  const screenDirection = hebrew ? 'rtl' : 'ltr';
+    isHebrew && Platform.OS === 'web' ? (['right', 'left'] as const) : (['left', 'right'] as const);
+  const screenDirection = isHebrew ? 'rtl' : 'ltr';
   const directions = { screen: screenDirection, ltr: 'ltr', auto: undefined } as const;
   const writingDirection = directions[direction];
   const alignment =
@@ -53,7 +53,7 @@ export function Text({
           textAlign: ({ start, end, center: 'center', natural: undefined } as const)[alignment],
           writingDirection,
         },
-        hebrew && { letterSpacing: 0 },
+        isHebrew && { letterSpacing: 0 },
         style,
       ]}
     >

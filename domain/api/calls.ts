@@ -9,7 +9,7 @@ import type { PrivacyCalls } from '../privacy/api';
 import type { PromotionCalls } from '../promotion/api';
 import type { SalesCalls } from '../sales/api';
 
-/** Every callable function, as the app and the server both see it. Inputs and results are JSON. */
+/** Signatures of all callables, shared by the app and the server. Inputs and results are JSON. */
 export type Calls = AccountCalls &
   AlertsCalls &
   ChatCalls &

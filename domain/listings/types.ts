@@ -9,7 +9,7 @@ export type ListingStatus = 'pending' | 'active' | 'paused' | 'sold' | 'rejected
 export const TIERS = ['none', 'silver', 'gold', 'diamond'] as const;
 export type Tier = (typeof TIERS)[number];
 
-/** What a seller writes. Known brands and models are stored by their English names. */
+/** The seller-written fields. Known brands and models are stored by their English names. */
 export interface ListingContent {
   brand: string;
   model: string;
@@ -46,15 +46,15 @@ export interface Listing extends ListingContent {
   soldAt: Date | null;
   /** Mirror of the ledger status while sold. Recently sold omits held and voided sales. */
   saleStatus?: SaleStatus | null;
-  /** When it first became Active. */
+  /** Time of the first approval. */
   publishedAt: Date | null;
   createdAt: Date;
   updatedAt: Date;
-  /** Rises with every write, so that copies of a listing can be ordered. */
+  /** Incremented on every write, so that copies of a listing can be ordered. */
   version: number;
 }
 
-/** All that a card shows and a search reads. A `Listing` is one too. */
+/** The subset of `Listing` that cards and search use. */
 export type ListingSummary = Pick<
   Listing,
   | 'id'

@@ -3,7 +3,7 @@ import { SECOND } from '../time/durations';
 export const PHOTO_LIMITS = {
   /** The longest side to which the app resizes a photo. */
   storedSide: 2_000,
-  /** The most that the server accepts. */
+  /** Upper bounds that the server enforces. */
   maxSide: 4_096,
   maxBytes: 5_000_000,
   /** Maximum size of a picked file, before resizing. */

@@ -10,10 +10,10 @@ import {
   type Sort,
 } from './criteria';
 
-/** A search as the flat strings of a URL. Whatever is unset is left out. */
-export type SearchParams = Partial<Record<'q' | 'sort' | keyof SearchFilters, string>>;
+/** Search criteria and sort order as URL parameters. Unset values are omitted. */
+type SearchParams = Partial<Record<'q' | 'sort' | keyof SearchFilters, string>>;
 
-/** An "other" brand may hold the comma that separates choices. */
+/** A free-text brand can contain a comma, which is the separator of choices. */
 const escapeChoice = (choice: string) => choice.replace(/~/g, '~0').replace(/,/g, '~1');
 const unescapeChoice = (choice: string) => choice.replace(/~1/g, ',').replace(/~0/g, '~');
 
@@ -34,50 +34,52 @@ export function toSearchParams(
   return Object.fromEntries(entries.filter(([, text]) => text !== ''));
 }
 
-/** Reads whatever is sound in the parameters, and leaves the rest unset. */
+/** Parses the untrusted `params`. Invalid values are treated as unset. */
 export function fromSearchParams(params: Partial<Record<keyof SearchParams, unknown>> = {}): {
   criteria: SearchCriteria;
   sort: Sort;
 } {
-  const text = (name: keyof SearchParams) => {
+  const readText = (name: keyof SearchParams) => {
     const value = params[name];
     return typeof value === 'string' ? value : '';
   };
-  const number = (name: keyof SearchParams) =>
-    /^\d{1,9}$/.test(text(name)) ? Number(text(name)) : null;
-  const choices = (name: keyof SearchParams) =>
-    [...new Set(text(name).split(',').map(unescapeChoice))]
+  const readNumber = (name: keyof SearchParams) =>
+    /^\d{1,9}$/.test(readText(name)) ? Number(readText(name)) : null;
+  const readChoices = (name: keyof SearchParams) =>
+    [...new Set(readText(name).split(',').map(unescapeChoice))]
       .filter((choice) => choice !== '' && choice.length <= LISTING_LIMITS.brandLength)
       .slice(0, SEARCH_LIMITS.choices);
 
   const filters: SearchFilters = {
-    brands: choices('brands'),
-    cities: choices('cities'),
-    conditions: choices('conditions').flatMap((choice) => CONDITIONS.filter((c) => c === choice)),
-    minPrice: number('minPrice'),
-    maxPrice: number('maxPrice'),
-    minYear: number('minYear'),
-    maxYear: number('maxYear'),
-    box: text('box') === '1',
-    papers: text('papers') === '1',
+    brands: readChoices('brands'),
+    cities: readChoices('cities'),
+    conditions: readChoices('conditions').flatMap((choice) =>
+      CONDITIONS.filter((c) => c === choice),
+    ),
+    minPrice: readNumber('minPrice'),
+    maxPrice: readNumber('maxPrice'),
+    minYear: readNumber('minYear'),
+    maxYear: readNumber('maxYear'),
+    box: readText('box') === '1',
+    papers: readText('papers') === '1',
   };
   return {
-    criteria: { query: text('q'), filters },
-    sort: SORTS.find((sort) => sort === text('sort')) ?? 'relevance',
+    criteria: { query: readText('q'), filters },
+    sort: SORTS.find((sort) => sort === readText('sort')) ?? 'relevance',
   };
 }
 
-const inAnyOrder = (parts: string[]): string => parts.filter(Boolean).sort().join();
+const joinSorted = (parts: string[]): string => parts.filter(Boolean).sort().join();
 
-/** Case, spacing, punctuation and the order of words and of choices make no difference. */
+/** Compares `a` and `b`, ignoring case, spacing, punctuation and the order of words and choices. */
 export function sameCriteria(a: SearchCriteria, b: SearchCriteria): boolean {
-  const agree = (read: (criteria: SearchCriteria) => string) => read(a) === read(b);
+  const isEqualBy = (read: (criteria: SearchCriteria) => string) => read(a) === read(b);
   const fields = Object.keys(NO_FILTERS) as (keyof SearchFilters)[];
   return (
     fields.every((field) =>
-      agree(({ filters }) => inAnyOrder(toText(filters[field]).split(','))),
+      isEqualBy(({ filters }) => joinSorted(toText(filters[field]).split(','))),
     ) &&
-    (agree(({ query }) => nameKey(query)) ||
-      agree(({ query }) => inAnyOrder(query.split(/\s+/).map(nameKey))))
+    (isEqualBy(({ query }) => nameKey(query)) ||
+      isEqualBy(({ query }) => joinSorted(query.split(/\s+/).map(nameKey))))
   );
 }

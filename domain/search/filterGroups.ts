@@ -1,6 +1,6 @@
 import { NO_FILTERS, type SearchCriteria, type SearchFilters } from './criteria';
 
-/** Filters as a buyer sees them: a range's two bounds are one filter. */
+/** The filters of the UI. The two bounds of a range form one group. */
 export const FILTER_GROUPS = [
   'brands',
   'cities',

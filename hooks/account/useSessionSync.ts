@@ -36,7 +36,7 @@ function watchProfile({ account }: LazyServices, { id, email }: AuthUser): Unsub
     await showSuspension(privateAccount?.suspensionReason ?? null);
   }
 
-  const stop = account.watchUser(id, {
+  const unsubscribe = account.watchUser(id, {
     next(profile) {
       latestProfile = profile;
       const wasSignedIn = useSession.getState().status === 'signedIn';
@@ -54,7 +54,7 @@ function watchProfile({ account }: LazyServices, { id, email }: AuthUser): Unsub
   });
   return () => {
     latestProfile = null;
-    stop();
+    unsubscribe();
   };
 }
 
@@ -70,17 +70,17 @@ async function clearPreviousUserData({ privacy }: LazyServices, authUser: AuthUs
 }
 
 function watchAuthState(services: LazyServices): Unsubscribe {
-  let stopProfile: Unsubscribe | null = null;
-  const stop = services.account.watchSignIn((authUser) => {
-    stopProfile?.();
+  let unsubscribeFromProfile: Unsubscribe | null = null;
+  const unsubscribe = services.account.watchSignIn((authUser) => {
+    unsubscribeFromProfile?.();
     if (!authUser || useSession.getState().status === 'signedIn')
       setSession({ status: 'signedOut' });
     clearPreviousUserData(services, authUser).catch(toAppError);
-    stopProfile = authUser && watchProfile(services, authUser);
+    unsubscribeFromProfile = authUser && watchProfile(services, authUser);
   });
   return () => {
-    stop();
-    stopProfile?.();
+    unsubscribe();
+    unsubscribeFromProfile?.();
   };
 }
 

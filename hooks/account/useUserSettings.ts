@@ -22,9 +22,9 @@ export const useUserSettingsError = () => useStore((state) => state.error);
 function watchSettings({ account }: LazyServices, userId: string) {
   const next = (settings: UserSettings | null) => useStore.setState({ settings, error: null });
   const error = (cause: unknown) => useStore.setState({ error: toAppError(cause) });
-  const stop = account.watchSettings(userId, { next, error });
+  const unsubscribe = account.watchSettings(userId, { next, error });
   return () => {
-    stop();
+    unsubscribe();
     next(null);
   };
 }
@@ -34,17 +34,17 @@ export function useUserSettingsSync(): void {
   useWhileSignedIn(watchSettings);
   const language = useLanguage();
   const userId = useCurrentUserId();
-  const loaded = useUserSettings() !== null;
+  const isLoaded = useUserSettings() !== null;
 
   // Must not depend on the stored language, or two devices would overwrite each other in a loop.
   useEffect(
     () =>
       subscribeWhenLoaded(({ account }) => {
         account.setMailLanguage(language);
-        if (userId && loaded && useStore.getState().settings?.language !== language) {
+        if (userId && isLoaded && useStore.getState().settings?.language !== language) {
           account.updateSettings(userId, { language }).catch(toAppError);
         }
       }),
-    [language, userId, loaded],
+    [language, userId, isLoaded],
   );
 }

@@ -62,12 +62,12 @@ export function useWelcome() {
   const language = useLanguage();
   const [selectedStep, setStep] = useState<WelcomeStep>('signIn');
   const [form, setForm] = useState(EMPTY_FORM);
-  const [showErrors, setShowErrors] = useState(false);
+  const [shouldShowErrors, setShouldShowErrors] = useState(false);
 
   const action = useAction(async (services, step: WelcomeStep, values: WelcomeForm) => {
     await submitStep(services, step, values, language);
     setStep(NEXT_STEP[step] ?? step);
-    setShowErrors(false);
+    setShouldShowErrors(false);
   });
 
   const needsProfile = session.status === 'signedOut' && session.needsProfile;
@@ -93,15 +93,16 @@ export function useWelcome() {
     busy: action.busy,
     error: action.error,
     supportEmail: getServices().config.supportEmail,
-    getFieldError: (field: WelcomeField) => (showErrors ? validateField(field, form, step) : null),
+    getFieldError: (field: WelcomeField) =>
+      shouldShowErrors ? validateField(field, form, step) : null,
     updateForm: (changes: Partial<WelcomeForm>) => setForm((last) => ({ ...last, ...changes })),
     goToStep(next: WelcomeStep) {
       setStep(next);
-      setShowErrors(false);
+      setShouldShowErrors(false);
       action.clearError();
     },
     submit() {
-      setShowErrors(true);
+      setShouldShowErrors(true);
       if (!STEP_FIELDS[step].some((field) => validateField(field, form, step)))
         void action.run(step, form);
     },

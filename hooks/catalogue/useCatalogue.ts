@@ -34,7 +34,7 @@ const hasListings = ({ columns, rows }: Catalogue) =>
  */
 export function useCatalogue(scope: 'full' | 'firstPage' = 'full'): Loadable<Catalogue> {
   const { catalogue, isComplete, isConfirmed, error } = useCatalogueStore();
-  const online = useOnline();
+  const isOnline = useOnline();
   if (
     catalogue &&
     (isComplete || scope === 'firstPage') &&
@@ -42,6 +42,6 @@ export function useCatalogue(scope: 'full' | 'firstPage' = 'full'): Loadable<Cat
   ) {
     return { status: 'ready', data: catalogue };
   }
-  if (!online) return { status: 'failed', error: new AppError('common.errors.offline'), retry };
+  if (!isOnline) return { status: 'failed', error: new AppError('common.errors.offline'), retry };
   return error ? { status: 'failed', error, retry } : { status: 'loading' };
 }

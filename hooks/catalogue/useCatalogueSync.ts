@@ -57,11 +57,11 @@ function watchRows(snapshot: Catalogue, onOverflow: () => void): Unsubscribe {
 }
 
 function startSync(): Unsubscribe {
-  let stopped = false;
+  let isStopped = false;
   let subscription: { snapshot: Catalogue; stop: Unsubscribe } | undefined;
 
   function applySnapshot(snapshot: Catalogue) {
-    if (stopped || snapshot === subscription?.snapshot) return;
+    if (isStopped || snapshot === subscription?.snapshot) return;
     subscription?.stop();
     if (!useCatalogueStore.getState().isComplete)
       useCatalogueStore.setState({ catalogue: snapshot, isComplete: true });
@@ -72,18 +72,18 @@ function startSync(): Unsubscribe {
 
   refreshSnapshot(canUpdateIncrementally);
   return () => {
-    stopped = true;
+    isStopped = true;
     subscription?.stop();
   };
 }
 
 /** Keeps the catalogue synchronized while the app is online and in the foreground. */
 export function useCatalogueSync(): void {
-  const online = useOnline();
-  const inForeground = useInForeground();
+  const isOnline = useOnline();
+  const isInForeground = useInForeground();
   const attempt = useCatalogueStore((state) => state.attempt);
   useEffect(
-    () => (online && inForeground ? startSync() : undefined),
-    [online, inForeground, attempt],
+    () => (isOnline && isInForeground ? startSync() : undefined),
+    [isOnline, isInForeground, attempt],
   );
 }

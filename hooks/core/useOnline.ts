@@ -4,4 +4,4 @@ import { getServices } from './services';
 export const useOnline = create(() => true);
 
 export const startWatchingNetwork = () =>
-  getServices().watchOnline((online) => useOnline.setState(online));
+  getServices().watchOnline((isOnline) => useOnline.setState(isOnline));

@@ -26,13 +26,13 @@ export function useSubscription<T>(
 ): Loadable<T> {
   const [result, setResult] = useState<SubscriptionResult<T> | null>(null);
   const [attempt, setAttempt] = useState(0);
-  const focused = useIsFocused();
+  const isFocused = useIsFocused();
   const isInForeground = useInForeground();
-  const online = useOnline();
+  const isOnline = useOnline();
   const startSubscription = useEffectEvent(subscribe);
 
   useEffect(() => {
-    if (key === null || !focused || !isInForeground || !online) return;
+    if (key === null || !isFocused || !isInForeground || !isOnline) return;
     let isActive = true;
     const observer: Observer<T> = {
       next: (data) => isActive && setResult({ key, data }),
@@ -52,11 +52,11 @@ export function useSubscription<T>(
       isActive = false;
       unsubscribe();
     };
-  }, [key, page, focused, isInForeground, online, attempt]);
+  }, [key, page, isFocused, isInForeground, isOnline, attempt]);
 
   const current = result?.key === key ? result : null;
   if (current && 'data' in current) return { status: 'ready', data: current.data };
-  const error = online ? current?.error : new AppError('common.errors.offline');
+  const error = isOnline ? current?.error : new AppError('common.errors.offline');
   if (!error) return { status: 'loading' };
   const retry = () => {
     setResult(null);

@@ -16,14 +16,14 @@ const PAGE_SIZE = 48;
 function usePreloadLazyChunk() {
   const hasResponse = useCatalogueStore(({ catalogue, error }) => Boolean(catalogue ?? error));
   const attempt = useCatalogueStore((state) => state.attempt);
-  const online = useOnline();
+  const isOnline = useOnline();
   useEffect(() => {
     const timer = setTimeout(
       () => loadLazyServices().catch(reportCatalogueError),
       hasResponse ? 100 : 3 * SECOND,
     );
     return () => clearTimeout(timer);
-  }, [hasResponse, attempt, online]);
+  }, [hasResponse, attempt, isOnline]);
 }
 
 export function useHomeFeed(columns: number): { feed: Loadable<FeedItem[]>; loadMore(): void } {

@@ -3,6 +3,6 @@ import { create } from 'zustand';
 
 export const useReducedMotion = create(() => false);
 
-const setReducedMotion = (reduced: boolean) => useReducedMotion.setState(reduced);
+const setReducedMotion = (isReduced: boolean) => useReducedMotion.setState(isReduced);
 void AccessibilityInfo.isReduceMotionEnabled().then(setReducedMotion);
 AccessibilityInfo.addEventListener('reduceMotionChanged', setReducedMotion);

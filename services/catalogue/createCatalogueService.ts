@@ -23,16 +23,16 @@ export const createCatalogueService = ({ db }: Backend) => ({
     from: Date,
     observer: Observer<{ rows: CatalogueRow[]; hasMore: boolean }>,
   ): Unsubscribe {
-    let stop: Unsubscribe;
+    let unsubscribe: Unsubscribe;
     const watchPage = (start: QueryConstraint) => {
-      stop = watchQuery<DocumentSnapshot>(
+      unsubscribe = watchQuery<DocumentSnapshot>(
         query(collection(db, 'catalogueRows'), orderBy('changedAt'), start, limit(PAGE_SIZE)),
         {
           error: observer.error,
           next(docs) {
             const hasMore = docs.length === PAGE_SIZE;
             if (hasMore) {
-              stop();
+              unsubscribe();
               watchPage(startAfter(docs.at(-1)));
             }
             observer.next({ rows: docs.map(toDocument<CatalogueRow>), hasMore });
@@ -42,6 +42,6 @@ export const createCatalogueService = ({ db }: Backend) => ({
       );
     };
     watchPage(startAt(from));
-    return () => stop();
+    return () => unsubscribe();
   },
 });

@@ -13,15 +13,15 @@ export const language = {
 
   /** Sets the platform's layout direction. Returns true if a restart is required. */
   applyDirection(selected: Language): boolean {
-    const rightToLeft = selected === 'he';
+    const isRtlLanguage = selected === 'he';
     if (Platform.OS === 'web') {
       document.documentElement.lang = selected;
-      document.documentElement.dir = rightToLeft ? 'rtl' : 'ltr';
+      document.documentElement.dir = isRtlLanguage ? 'rtl' : 'ltr';
       return false;
     }
-    I18nManager.allowRTL(rightToLeft);
-    I18nManager.forceRTL(rightToLeft);
-    return I18nManager.isRTL !== rightToLeft;
+    I18nManager.allowRTL(isRtlLanguage);
+    I18nManager.forceRTL(isRtlLanguage);
+    return I18nManager.isRTL !== isRtlLanguage;
   },
 
   restart: () => reloadAppAsync('The layout direction changed'),

@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { Platform } from 'react-native';
 
-export function watchOnline(listener: (online: boolean) => void): void {
+export function watchOnline(listener: (isOnline: boolean) => void): void {
   // The reachability probe would call a third party's server.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false));

@@ -43,10 +43,10 @@ export async function writeThumbnail(
   { thumbnailPath }: PhotoLocation,
   bytes: Uint8Array,
 ): Promise<string> {
-  const side = PHOTO_LIMITS.thumbnailSide;
+  const sidePx = PHOTO_LIMITS.thumbnailSide;
   const thumbnail = await sharp(bytes)
     .autoOrient()
-    .resize(side, side, { fit: 'outside', withoutEnlargement: true })
+    .resize(sidePx, sidePx, { fit: 'outside', withoutEnlargement: true })
     .webp()
     .toBuffer();
   await media.write(thumbnailPath, thumbnail);
