@@ -6,7 +6,7 @@ import { Stack } from '../ui/Stack';
 export type ColumnWidth = 'content' | 'reading' | 'form';
 
 /** Returns the style of a centred column with horizontal gutters. */
-export function useColumn(width: ColumnWidth) {
+function useColumn(width: ColumnWidth) {
   const { gutter } = useLayout();
   const outer = width === 'content' ? maxWidth.content : maxWidth[width] + 2 * gutter;
   return {

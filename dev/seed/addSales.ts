@@ -11,7 +11,7 @@ export type SaleInput = WatchAttributes &
   Partial<Pick<Sale, 'sellerId' | 'isFinalPrice'>>;
 
 /** Builds a counted, indexed sale without a listing. By default it has a seller of its own. */
-export const buildCountedSale = ({
+const buildCountedSale = ({
   priceIls,
   soldAt,
   sellerId = generateId(),

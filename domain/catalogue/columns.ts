@@ -27,7 +27,7 @@ export type NumberColumn =
   | ('version' | 'seller' | 'watch' | 'year' | 'condition' | 'extras')
   | ('price' | 'city' | 'place' | 'tier' | 'tierExpiresAt' | 'createdAt');
 
-export interface VersionedListing {
+interface VersionedListing {
   version: number;
   summary: ListingSummary;
 }

@@ -2,7 +2,7 @@ import { findAddresses } from '../safety/findAddresses';
 import { plainText, spansOf, textBefore } from '../safety/plainText';
 
 const SCAM_SIGNS = ['deposit', 'courier', 'code', 'link'] as const;
-export type ScamSign = (typeof SCAM_SIGNS)[number];
+type ScamSign = (typeof SCAM_SIGNS)[number];
 
 const WORD_START = '(?<![a-zא-ת])[ובלכמשה]{0,3}';
 const WORD_END = '(?![a-zא-ת])';

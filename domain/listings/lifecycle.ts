@@ -1,7 +1,7 @@
 import { AppError } from '../errors/AppError';
 import type { Listing, ListingStatus } from './types';
 
-export type ListingEvent =
+type ListingEvent =
   | 'edit'
   | 'approve'
   | 'reject'

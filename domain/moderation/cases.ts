@@ -35,7 +35,7 @@ export function groupReportsByCase(reports: Report[]): QueueCase[] {
   return [...casesById.values()];
 }
 
-export type Urgency = 'normal' | 'urgent' | 'overdue';
+type Urgency = 'normal' | 'urgent' | 'overdue';
 
 export function getUrgency(dueAt: Date, now: Date): Urgency {
   const remainingMs = dueAt.getTime() - now.getTime();

@@ -1,9 +1,9 @@
 import { plainText } from '../safety/plainText';
 
-export type ShekelsProblem =
+type ShekelsProblem =
   'empty' | 'notANumber' | 'fraction' | 'negative' | 'grouping' | 'currency' | 'range' | 'tooLarge';
 
-export type ParsedShekels = { ok: true; value: number } | { ok: false; reason: ShekelsProblem };
+type ParsedShekels = { ok: true; value: number } | { ok: false; reason: ShekelsProblem };
 
 /** Far above any price. A form applies its own, tighter bounds. */
 const LARGEST = 999_999_999;

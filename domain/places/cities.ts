@@ -143,7 +143,7 @@ const BY_REGION = {
 
 type Region = keyof typeof BY_REGION;
 
-export interface City extends Record<Language, string> {
+interface City extends Record<Language, string> {
   id: string;
   region: Region;
 }

@@ -1,6 +1,6 @@
 import type { Estimate } from './estimate';
 
-export type Verdict = 'below' | 'within' | 'above';
+type Verdict = 'below' | 'within' | 'above';
 
 /** Where a price stands against the fair range, whose ends are within it. Null on thin evidence. */
 export function verdictFor(

@@ -4,7 +4,7 @@ import { parseShekels } from '../money/parseShekels';
 import { plainText } from '../safety/plainText';
 
 /** One end of a range filter. `value` is null for empty or invalid text. */
-export interface ParsedBound {
+interface ParsedBound {
   value: number | null;
   error?: AppError;
 }

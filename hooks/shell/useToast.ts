@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import { toAppError } from '@/domain/errors/toAppError';
 import { translate } from '../language/useLanguage';
 
-export interface Toast {
+interface Toast {
   kind: 'success' | 'error' | 'notice';
   message: string;
   title?: string;

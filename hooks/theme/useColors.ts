@@ -5,7 +5,7 @@ import { type Colors, THEMES } from '@/constants/colors';
 const getSystemTheme = () => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light');
 
 // A shared store: `useColorScheme` would register one listener per component.
-export const useTheme = create<keyof typeof THEMES>(getSystemTheme);
+const useTheme = create<keyof typeof THEMES>(getSystemTheme);
 Appearance.addChangeListener(() => useTheme.setState(getSystemTheme()));
 
 export const useColors = (): Colors => THEMES[useTheme()];

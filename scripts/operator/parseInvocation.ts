@@ -16,7 +16,7 @@ To use the emulators, set ${EMULATOR_VARIABLES.join(' and ')}.`;
 
 type Environment = Record<string, string | undefined>;
 
-export interface Invocation {
+interface Invocation {
   command: Command;
   argument: string;
   projectId: string;

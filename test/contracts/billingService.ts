@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, test } from '@jest/globals';
 import type { BillingService, ReceiptVerifier } from '@/domain/promotion/BillingService';
 
-export interface BillingFixture {
+interface BillingFixture {
   buyerId: string;
   verifier: ReceiptVerifier;
   /** Creates the adapter of a new app launch, signed in as `buyerId`. */

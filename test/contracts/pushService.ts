@@ -1,7 +1,7 @@
 import { afterEach, beforeEach, describe, expect, test } from '@jest/globals';
 import type { AppPushService, Push, ServerPushService } from '@/domain/alerts/PushService';
 
-export interface PushFixture {
+interface PushFixture {
   userId: string;
   /** The adapter of a device that is signed in as `userId`. */
   app: AppPushService;

@@ -1,7 +1,7 @@
 import { lowerBound } from '../../catalogue/lowerBound';
 
 /** Sorted terms, each beside what it stands for. */
-export interface Lexicon<T> {
+interface Lexicon<T> {
   terms: string[];
   values: T[][];
 }

@@ -6,7 +6,7 @@ export const getCatalogueRowsCollection = (db: Firestore) =>
   getCollection<CatalogueRow>(db, 'catalogueRows');
 
 /** Pointer to the current snapshot. `top` is its gzipped first page. */
-export interface SnapshotHead {
+interface SnapshotHead {
   snapshotId: string;
   asOf: Date;
   firstPage: Uint8Array;

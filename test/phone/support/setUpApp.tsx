@@ -47,8 +47,7 @@ export function setUpApp() {
   afterEach(() => expect(consoleError.mock.calls).toEqual([]));
 }
 
-export const advanceTime = (durationMs: number) =>
-  act(() => jest.advanceTimersByTimeAsync(durationMs));
+const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 /** Starts the real root component from the link `url`, and returns the fake services. */
 export async function launchApp({
