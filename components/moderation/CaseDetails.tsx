@@ -1,9 +1,9 @@
-import type { PagedList } from '@/hooks/core/usePagedSubscription';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { isPenalty, selectReportsToResolve } from '@/domain/moderation/actions';
 import { getCaseId } from '@/domain/moderation/cases';
 import type { CaseAction, ReportTarget } from '@/domain/moderation/types';
+import type { PagedList } from '@/hooks/core/usePagedSubscription';
 import { useT } from '@/hooks/language/useLanguage';
 import { useCase } from '@/hooks/moderation/useCase';
 import { useDecisionForm } from '@/hooks/moderation/useDecisionForm';

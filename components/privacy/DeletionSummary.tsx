@@ -1,6 +1,6 @@
 import { useT } from '@/hooks/language/useLanguage';
-import { IconLine } from '../promotion/IconLine';
 import { Heading } from '../ui/Heading';
+import { IconLine } from '../ui/IconLine';
 import { Panel } from '../ui/Panel';
 import { Stack } from '../ui/Stack';
 import { POLICY_VALUES } from './policyValues';

@@ -1,7 +1,7 @@
 import { useT } from '@/hooks/language/useLanguage';
 import { Heading } from '../ui/Heading';
+import { IconLine } from '../ui/IconLine';
 import { Panel } from '../ui/Panel';
-import { IconLine } from './IconLine';
 
 const TERMS = [
   { name: 'order', icon: 'podium-outline' },

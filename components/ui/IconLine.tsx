@@ -1,7 +1,7 @@
 import type { ColorName } from '@/constants/colors';
-import { Icon, type IconName } from '../ui/Icon';
-import { Row, Stack } from '../ui/Stack';
-import { Text } from '../ui/Text';
+import { Icon, type IconName } from './Icon';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
 
 interface Props {
   icon: IconName;
