@@ -84,8 +84,8 @@ export const account = {
     terms: 'Accept the terms to create an account.',
     name: {
       length: 'Use {{min}} to {{max}} characters.',
-      contact: "A name can't hold a phone number, an email or a link.",
-      controls: 'This name holds hidden direction marks. Type it in, without pasting.',
+      contact: "A name can't contain a phone number, an email or a link.",
+      controls: 'This name contains hidden characters. Type it in, without pasting.',
       abusive: 'Choose a name without offensive words.',
       reserved: 'This name could be mistaken for Mahog itself. Choose another.',
     },

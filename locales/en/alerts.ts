@@ -16,7 +16,7 @@ export const alerts = {
   },
   offer: {
     made: 'New offer',
-    countered: 'Counter-offer',
+    countered: 'Counteroffer',
     accepted: 'Offer accepted',
     declined: 'Offer declined',
     cancelled: 'Deal cancelled',

@@ -7,12 +7,15 @@ export const chat = {
       title: 'No conversations yet',
       body: 'Ask about a watch or make an offer. Messages about your own listings arrive here too.',
     },
-    buying: { title: 'Nothing you are buying', body: 'Open a watch and tap Chat or Make offer.' },
+    buying: {
+      title: 'No chats with sellers yet',
+      body: 'Open a watch and tap Chat or Make offer.',
+    },
     selling: {
       title: 'No buyers yet',
       body: 'Questions and offers about your listings arrive here.',
     },
-    offers: { title: 'No open offers', body: 'Offers that await an answer appear here.' },
+    offers: { title: 'No open offers', body: 'Offers waiting for an answer appear here.' },
   },
   browse: 'Browse watches',
   sell: 'List a watch',

@@ -1,7 +1,6 @@
 export const dealer = {
   search: 'Search my listings',
   searchPlaceholder: 'Model, reference or stock no.',
-  clearSearch: 'Clear search',
   noMatchesTitle: 'No matches in this tab',
   noMatchesBody: 'The number beside each tab shows how many of its listings match.',
   stockNumber: 'Stock {{stockNumber}}',
@@ -25,7 +24,8 @@ export const dealer = {
   explanation: {
     pause: "Buyers won't see these until you resume them. Promotions keep running.",
     resume: 'These go back on sale right away.',
-    reprice: 'New prices go through the safety check. Buyers who saved a watch hear of a drop.',
+    reprice:
+      'New prices go through the safety check. Buyers who saved a watch get an alert if its price drops.',
   },
   directionLabel: 'Lower or raise',
   direction: { lower: 'Lower', raise: 'Raise' },

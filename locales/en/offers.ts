@@ -47,7 +47,8 @@ export const offers = {
     title: 'Before the handover',
     watchmaker: 'Meet at a watchmaker who can inspect the watch.',
     serialNumber: 'Check the serial number against the papers.',
-    payment: 'The seller should see the money in their own bank account. A screenshot is no proof.',
+    payment:
+      'The seller should see the money in their own bank account. A screenshot is not proof.',
     cash: 'Israeli law limits cash payments. Check the current limit with the Tax Authority.',
   },
   errors: {

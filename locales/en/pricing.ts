@@ -21,10 +21,9 @@ export const pricing = {
   index: {
     lead: 'What watches sell for on Mahog: the monthly average of each model, and its change over 30 days.',
     search: 'Search by brand or model',
-    clearSearch: 'Clear search',
     emptyBody: 'A model gets an average once {{min}} of its watches sell in one month.',
     browse: 'Browse watches',
-    noMatchTitle: 'No such model in the index',
+    noMatchTitle: 'No models match',
     noMatchBody: 'A model appears here after its first sale. Try the brand alone.',
     truncated: 'Showing {{count}} of the matching models. Add a word to narrow the search.',
   },

@@ -81,7 +81,7 @@ export const privacy = {
     },
     prices: {
       title: 'Price index',
-      body: 'The index and the price ranges rest on prices that sellers report or ask. They are a guide, not an appraisal. When you mark a watch sold, report the real price.',
+      body: 'The index and the price ranges are based on prices that sellers report or ask. They are a guide, not an appraisal. When you mark a watch sold, report the real price.',
     },
     moderation: {
       title: 'Reports and moderation',

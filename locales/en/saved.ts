@@ -3,7 +3,7 @@ export const saved = {
   searches: 'Searches',
   saveWatch: 'Save {{title}}',
   removeWatch: 'Remove {{title}} from Saved',
-  browse: 'Find a watch',
+  browse: 'Browse watches',
   noWatchesTitle: 'No saved watches yet',
   noWatchesBody: "Tap the heart on a watch, and we'll tell you when its price drops.",
   noSearchesTitle: 'No saved searches yet',

@@ -1,7 +1,7 @@
 import type { Hebrew } from '../types';
 
 export const alerts: Hebrew<'alerts'> = {
-  emptyTitle: 'אין עדיין התראות',
+  emptyTitle: 'עדיין אין התראות',
   emptyBody: 'אחרי שמירת שעון או חיפוש, ירידות מחיר והתאמות חדשות יופיעו כאן.',
   unread: 'חדש',
   retention: 'ההתראות נשמרות {{days}} יום.',
@@ -36,7 +36,7 @@ export const alerts: Hebrew<'alerts'> = {
     },
   },
   listingRemoved: { title: 'המודעה הוסרה', body: 'צוות הבקרה הסיר את המודעה של {{watch}}.' },
-  listingRestored: { title: 'המודעה שוחזרה', body: 'צוות הבקרה שחזר את המודעה של {{watch}}.' },
+  listingRestored: { title: 'המודעה הוחזרה', body: 'צוות הבקרה החזיר את המודעה של {{watch}}.' },
   saleReviewed: {
     held: {
       title: 'מחיר המכירה בבדיקה',
@@ -53,7 +53,7 @@ export const alerts: Hebrew<'alerts'> = {
   },
   reportDue: { title: 'דיווח ממתין לטיפול', body: 'חלון הטיפול של 24 שעות עומד להסתיים.' },
   accountRestored: {
-    title: 'החשבון שוחזר',
+    title: 'החשבון שוב פעיל',
     body: 'ההשעיה בוטלה. אפשר שוב לפרסם, להתכתב ולשלוח הצעות.',
   },
   errors: { pushDenied: 'צריך קודם לאשר התראות ממחוג בהגדרות המכשיר.' },

@@ -1,7 +1,7 @@
 import type { Hebrew } from '../types';
 
 export const blocks: Hebrew<'blocks'> = {
-  title: 'משתמשים חסומים',
+  title: 'חשבונות חסומים',
   block: 'חסימה',
   blockUser: 'חסימת החשבון',
   unblock: 'ביטול החסימה',

@@ -3,7 +3,7 @@ import type { Hebrew } from '../types';
 export const chat: Hebrew<'chat'> = {
   title: 'שיחה',
   chat: 'צ׳אט',
-  filters: { all: 'הכול', buying: 'קנייה', selling: 'מכירה', offers: 'הצעות' },
+  filters: { all: 'הכול', buying: 'קנייה', selling: 'מכירה', offers: 'הצעות פתוחות' },
   empty: {
     all: {
       title: 'עדיין אין שיחות',
@@ -33,7 +33,7 @@ export const chat: Hebrew<'chat'> = {
   send: 'שליחה',
   delivery: { sending: 'בשליחה', sent: 'נשלחה', failed: 'לא נשלחה' },
   startTitle: 'יש שאלה על השעון?',
-  startBody: 'הצד השני רואה את שם התצוגה שלך, ולעולם לא את האימייל.',
+  startBody: 'הצד השני רואה את השם שבחרת, ולעולם לא את האימייל.',
   questions: {
     available: 'השעון עדיין זמין?',
     service: 'מתי היה הטיפול האחרון?',

@@ -3,14 +3,14 @@ import type { Hebrew } from '../types';
 export const listings: Hebrew<'listings'> = {
   title: 'המודעות שלי',
   loadOlder: 'טעינת מודעות ישנות יותר',
-  tabs: { active: 'פעילות', pending: 'בהמתנה', paused: 'בהשהיה', sold: 'נמכרו', rejected: 'נדחו' },
+  tabs: { active: 'פעילות', pending: 'ממתינות', paused: 'מושהות', sold: 'נמכרו', rejected: 'נדחו' },
   empty: {
     active: {
       title: 'אין כרגע שעונים למכירה',
       body: 'מפרסמים שעון, והוא מופיע לקונים מיד אחרי בדיקת הבטיחות.',
     },
     pending: {
-      title: 'אין מודעות בהמתנה',
+      title: 'אין מודעות ממתינות',
       body: 'מודעה חדשה ממתינה כאן בזמן בדיקת הבטיחות, בדרך כלל כמה שניות.',
     },
     paused: { title: 'אין מודעות מושהות', body: 'השהיה מסתירה מודעה מהקונים בלי למחוק אותה.' },
@@ -79,7 +79,7 @@ export const listings: Hebrew<'listings'> = {
     modelFixed: 'אי אפשר לשנות מותג ודגם אחרי שהמודעה פורסמה. אפשר להתחיל מודעה חדשה.',
     tooManyListings: 'אפשר לפרסם עד {{max}} מודעות ביום. כדאי לנסות שוב מחר.',
     tooManyEdits: 'אפשר לבצע עד {{max}} עריכות ביום. כדאי לנסות שוב מחר.',
-    tooManyResumes: 'אפשר להחזיר לפרסום עד {{max}} מודעות ביום. כדאי לנסות שוב מחר.',
+    tooManyResumes: 'אפשר להפעיל מחדש עד {{max}} מודעות ביום. כדאי לנסות שוב מחר.',
     modelRequired: 'יש להזין מותג ודגם.',
     year: 'יש להזין שנה בין {{min}} ל־{{max}}.',
     tooLong: {

@@ -41,7 +41,7 @@ export const moderation: Hebrew<'moderation'> = {
   },
   log: {
     tab: 'יומן',
-    emptyTitle: 'עוד אין החלטות',
+    emptyTitle: 'עדיין אין החלטות',
     emptyBody: 'כל החלטה נרשמת כאן. אפשר לבטל הסרות והשעיות.',
     user: 'חשבון: {{name}}',
     moderator: 'החלטה של {{name}}',
@@ -80,7 +80,7 @@ export const moderation: Hebrew<'moderation'> = {
     originalPhoto: 'הועלתה קודם בחשבון {{name}}',
     abusiveWords: 'מילים שסומנו',
     heldSale: 'מחיר המכירה: {{price}}',
-    saleRange: 'המכירות שנספרו בדגם הזה נעות בין {{min}} לבין {{max}}.',
+    saleRange: 'מחירי הדגם הזה במדד נעים בין {{min}} לבין {{max}}.',
   },
   decision: {
     reason: 'נימוק',
@@ -120,7 +120,7 @@ export const moderation: Hebrew<'moderation'> = {
     countSale: {
       label: 'אישור המכירה',
       effect: 'המכירה נכנסת למדד המחירים.',
-      done: 'המכירה נספרה במדד',
+      done: 'המכירה נכללה במדד',
     },
     voidSale: {
       label: 'פסילת המכירה',

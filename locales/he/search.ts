@@ -16,8 +16,8 @@ export const search: Hebrew<'search'> = {
   activeFilters: 'סינון, מסננים פעילים: {{count}}',
   removeFilter: '{{label}}, הסרת המסנן',
   clearAll: 'ניקוי הכול',
-  showAllOptions: 'הצגת כל ה־{{count}}',
-  showFewerOptions: 'הצגת פחות',
+  showAllOptions: 'להציג הכול ({{count}})',
+  showFewerOptions: 'להציג פחות',
   noOptions: 'אין אפשרויות לבחירה בחיפוש הזה.',
   groups: {
     brands: 'מותג',
@@ -45,7 +45,7 @@ export const search: Hebrew<'search'> = {
   sortedBy: '{{sort}}, שינוי המיון',
   sorts: {
     relevance: 'רלוונטיות',
-    newest: 'הכי חדש',
+    newest: 'מהחדש לישן',
     priceAsc: 'מהזול ליקר',
     priceDesc: 'מהיקר לזול',
   },

@@ -16,7 +16,7 @@ export const settings: Hebrew<'settings'> = {
   discardBody: 'השינויים בפרופיל עוד לא נשמרו.',
   discard: 'יציאה בלי לשמור',
   keepEditing: 'המשך עריכה',
-  notifications: 'התראות',
+  notifications: 'התראות למכשיר',
   notificationsHint: 'התראות והודעות תמיד מופיעות באפליקציה, בלי קשר לבחירה כאן.',
   topics: {
     priceDrops: { label: 'ירידות מחיר', detail: 'כשיורד המחיר של שעון ששמרת' },
@@ -24,7 +24,7 @@ export const settings: Hebrew<'settings'> = {
     messages: { label: 'הודעות', detail: 'כשקונים או מוכרים כותבים לך' },
     offers: { label: 'הצעות', detail: 'כשמגיעה הצעה או תשובה להצעה' },
   },
-  pushOff: 'ההתראות כבויות, ולכן הן עדיין לא מגיעות למכשיר.',
+  pushOff: 'ההתראות למכשיר כבויות, ולכן העדכונים האלה עדיין לא נשלחים אליו.',
   pushUnavailable: 'הגרסה הזו של מחוג לא שולחת התראות למכשיר.',
   openDeviceSettings: 'להגדרות המכשיר',
   privacy: 'פרטיות',

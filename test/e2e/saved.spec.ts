@@ -25,7 +25,7 @@ const readPushToken = async (backend) =>
 /** Opens the search for `listing` as the buyer, goes offline and presses its heart. */
 async function saveWhileOffline(openPage) {
   const page = await openPage(buyer, '/saved');
-  await page.getByRole('button', { name: 'Find a watch' }).click();
+  await page.getByRole('button', { name: 'Browse watches' }).click();
   await page.getByTestId('search-input').fill(listing.reference);
   await expect(page.getByTestId('result-count')).toHaveText(/^1 /);
   await page.context().setOffline(true);
