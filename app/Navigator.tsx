@@ -8,6 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useMemo, useState } from 'react';
 import { ErrorBoundary } from '@/components/layout/ErrorBoundary';
 import { Shell } from '@/components/layout/Shell';
+import { TabScene } from '@/components/layout/TabScene';
 import { PATHS } from '@/constants/paths';
 import { useRightToLeft, useT } from '@/hooks/language/useLanguage';
 import { navigationRef } from '@/hooks/shell/navigation';
@@ -30,12 +31,16 @@ const renderWithErrorBoundary = ({ children }: { children: ReactElement }) => (
   <ErrorBoundary>{children}</ErrorBoundary>
 );
 
+const renderTabScene = (props: { children: ReactElement }) => (
+  <TabScene>{renderWithErrorBoundary(props)}</TabScene>
+);
+
 // `Shell` renders the dock, because the dock is also visible on most stack screens.
 function TabScreens() {
   return (
     <Tabs.Navigator
       screenOptions={SCREEN_OPTIONS}
-      screenLayout={renderWithErrorBoundary}
+      screenLayout={renderTabScene}
       tabBar={() => null}
       backBehavior="history"
     >

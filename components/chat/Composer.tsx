@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '@/constants/metrics';
@@ -7,7 +7,7 @@ import type { AppError } from '@/domain/errors/AppError';
 import { useComposer } from '@/hooks/chat/useComposer';
 import { useT } from '@/hooks/language/useLanguage';
 import { createThemedStyles } from '@/hooks/theme/useColors';
-import { FieldError } from '../ui/FieldLayout';
+import { FieldError, useFieldStyles } from '../ui/FieldLayout';
 import { IconButton } from '../ui/IconButton';
 import { Input, type InputHandle } from '../ui/Input';
 import { Notice, OfflineNotice } from '../ui/Notice';
@@ -24,6 +24,8 @@ interface Props {
 export function Composer({ conversation, userId, contactError }: Props) {
   const t = useT();
   const styles = useStyles();
+  const fieldStyles = useFieldStyles();
+  const [hasFocus, setHasFocus] = useState(false);
   const paddingBottom = useSafeAreaInsets().bottom + space.sm;
   const { draft, error, canSend, changeDraft, sendDraft } = useComposer(conversation, userId);
   const platformProps = getComposerInputProps(sendDraft);
@@ -45,7 +47,9 @@ export function Composer({ conversation, userId, contactError }: Props) {
       )}
       <FieldError message={error && t(error.code, error.values)} />
       <Row align="flex-end">
-        <View style={[styles.field, isDisabled && styles.disabled]}>
+        <View
+          style={[styles.field, hasFocus && fieldStyles.focused, isDisabled && styles.disabled]}
+        >
           <Input
             {...platformProps}
             ref={inputRef}
@@ -57,6 +61,8 @@ export function Composer({ conversation, userId, contactError }: Props) {
             aria-disabled={isDisabled}
             value={draft}
             onChangeText={changeDraft}
+            onFocus={() => setHasFocus(true)}
+            onBlur={() => setHasFocus(false)}
             style={[styles.input, platformProps.style]}
           />
         </View>

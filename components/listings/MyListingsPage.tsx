@@ -16,11 +16,12 @@ import { useSelection } from '@/hooks/dealer/useSelection';
 import { useT } from '@/hooks/language/useLanguage';
 import type { MyListings } from '@/hooks/listings/useMyListings';
 import { openScreen } from '@/hooks/shell/navigation';
+import { NoStockMatches } from '../dealer/NoStockMatches';
 import { SelectableRow } from '../dealer/SelectableRow';
 import { SelectionBar } from '../dealer/SelectionBar';
-import { NoStockMatches, StockSearch } from '../dealer/StockSearch';
 import { Screen } from '../layout/Screen';
 import { Button } from '../ui/Button';
+import { FilterField } from '../ui/FilterField';
 import { Stack } from '../ui/Stack';
 import { Tabs } from '../ui/Tabs';
 import { VirtualList } from '../ui/VirtualList';
@@ -79,7 +80,15 @@ export function MyListingsPage({ items, loadOlder, tab }: MyListings & { tab: Li
       }
     >
       <Stack gap="none" fill>
-        {items.length > 0 && <StockSearch value={searchText} onChange={setSearchText} />}
+        {items.length > 0 && (
+          <FilterField
+            label={t('dealer.search')}
+            placeholder={t('dealer.searchPlaceholder')}
+            value={searchText}
+            onChangeText={setSearchText}
+            style={styles.search}
+          />
+        )}
         <Tabs
           tabs={tabs}
           current={tab}
@@ -106,6 +115,7 @@ export function MyListingsPage({ items, loadOlder, tab }: MyListings & { tab: Li
 }
 
 const styles = StyleSheet.create({
+  search: { marginBottom: space.sm },
   list: { paddingTop: space.md, paddingBottom: space.xl },
   item: { paddingBottom: space.ms },
 });

@@ -9,6 +9,7 @@ import { openScreen } from '@/hooks/shell/navigation';
 import { Screen } from '../layout/Screen';
 import { AsyncContent } from '../ui/AsyncContent';
 import { Button } from '../ui/Button';
+import { FilterField } from '../ui/FilterField';
 import { Notice } from '../ui/Notice';
 import { SkeletonRows } from '../ui/Skeleton';
 import { Stack } from '../ui/Stack';
@@ -16,7 +17,6 @@ import { StateCard } from '../ui/StateCard';
 import { Text } from '../ui/Text';
 import { VirtualList } from '../ui/VirtualList';
 import { IndexRow } from './IndexRow';
-import { ModelSearchField } from './ModelSearchField';
 
 function EmptyIndex({ isSearching }: { isSearching: boolean }) {
   const t = useT();
@@ -53,7 +53,11 @@ export function PriceIndexView() {
         />
       }
     >
-      <ModelSearchField value={searchText} onChangeText={setSearchText} />
+      <FilterField
+        label={t('pricing.index.search')}
+        value={searchText}
+        onChangeText={setSearchText}
+      />
       <AsyncContent
         value={models}
         loading={<SkeletonRows count={6} photo={60} />}
