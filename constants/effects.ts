@@ -7,9 +7,6 @@ export const shadows = {
   floating: '0 16px 48px rgba(12,12,14,0.22)',
 } as const;
 
-/** Keeps a white icon visible on a white photo. */
-export const iconShadow = { textShadowColor: 'rgba(0,0,0,0.85)', textShadowRadius: 4 } as const;
-
 /** Backdrop blur on web. Native platforms use only the translucent fill. */
 export const frosted = Platform.select({
   web: { backdropFilter: 'blur(24px) saturate(160%)' },

@@ -87,7 +87,6 @@ const { cardTitle, caption, price } = typography;
 const useStyles = createThemedStyles((colors) => ({
   frame: {
     padding: FRAME_PADDING,
-    paddingBottom: space.xs,
     borderRadius: radius.panel,
     borderWidth: 1,
     borderColor: colors.line,

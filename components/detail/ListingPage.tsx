@@ -56,7 +56,7 @@ export function ListingPage({ summary, fullListing, isOwner }: ListingDetail) {
       />
       <Row gap="xs">
         {(!listing || isPublic(listing)) && <ShareButton listing={summary} />}
-        {buyable && <SaveHeart listing={summary} circled />}
+        {buyable && <SaveHeart listing={summary} isLarge />}
       </Row>
     </Row>
   );

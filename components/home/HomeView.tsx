@@ -46,13 +46,17 @@ function FeedEntry({ item, columns }: { item: FeedItem; columns: number }) {
 
 function EmptyFeed() {
   const t = useT();
+  const lazyComponents = use(LazyComponentsContext);
   return (
-    <StateCard
-      icon="watch-outline"
-      title={t('home.emptyTitle')}
-      body={t('home.emptyBody')}
-      action={{ label: t('home.listAWatch'), variant: 'accent', onPress: startSelling }}
-    />
+    <>
+      <StateCard
+        icon="watch-outline"
+        title={t('home.emptyTitle')}
+        body={t('home.emptyBody')}
+        action={{ label: t('home.listAWatch'), variant: 'accent', onPress: startSelling }}
+      />
+      {lazyComponents && <lazyComponents.RecentlySoldRail isLastSection />}
+    </>
   );
 }
 

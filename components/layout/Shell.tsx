@@ -22,6 +22,7 @@ const WITHOUT_DOCK: Destination[] = [
   'Conversation',
   'Promote',
   'ModerationCase',
+  'DeleteAccount',
 ];
 const DARK_AT_TOP: Destination[] = ['Home', 'Welcome'];
 

@@ -10,11 +10,18 @@ import { Button } from '../ui/Button';
 import { Heading } from '../ui/Heading';
 import { Stack } from '../ui/Stack';
 
-export function RecentlySoldRail() {
+interface Props {
+  /** The last section shifts no other content, so it appears as soon as it has loaded. */
+  isLastSection?: boolean;
+}
+
+export function RecentlySoldRail({ isLastSection }: Props) {
   const t = useT();
   const { wide, gutter } = useLayout();
   const listings = useLatestSales();
-  const { anchorRef, isVisible } = useOffscreenReveal(listings.length > 0);
+  const hasSales = listings.length > 0;
+  const { anchorRef, isVisible: isRevealed } = useOffscreenReveal(hasSales && !isLastSection);
+  const isVisible = isLastSection ? hasSales : isRevealed;
   const edgeInset = wide ? 0 : gutter;
   return (
     <View ref={anchorRef} collapsable={false}>

@@ -1,22 +1,23 @@
-import { StyleSheet } from 'react-native';
-import { iconShadow } from '@/constants/effects';
+import { View } from 'react-native';
 import { radius, TOUCH_TARGET } from '@/constants/metrics';
 import { listingTitle } from '@/domain/listings/title';
 import type { ListingSummary } from '@/domain/listings/types';
 import { useT } from '@/hooks/language/useLanguage';
 import { useSaveHeart } from '@/hooks/saved/useSaveHeart';
+import { createThemedStyles } from '@/hooks/theme/useColors';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Tappable } from '../ui/Tappable';
 
 interface Props {
   listing: ListingSummary;
-  /** Draws a dark circle behind the heart instead of a shadow. */
-  circled?: boolean;
+  /** Matches the size of an `IconButton`. The default size fits a card. */
+  isLarge?: boolean;
 }
 
-export function SaveHeart({ listing, circled }: Props) {
+export function SaveHeart({ listing, isLarge }: Props) {
   const t = useT();
+  const styles = useStyles();
   const { isOwner, isSaved, toggleSaved } = useSaveHeart(listing);
   if (isOwner) return null;
 
@@ -27,15 +28,17 @@ export function SaveHeart({ listing, circled }: Props) {
     label: t(isSaved ? 'saved.removeWatch' : 'saved.saveWatch', { title: listingTitle(listing) }),
     onPress: toggleSaved,
   };
-  if (circled) return <IconButton {...buttonProps} icon={icon} color={color} fill="scrim" />;
+  if (isLarge) return <IconButton {...buttonProps} icon={icon} color={color} fill="scrim" />;
   return (
     <Tappable {...buttonProps} style={styles.target}>
-      <Icon name={icon} size={22} color={color} style={iconShadow} />
+      <View style={styles.circle}>
+        <Icon name={icon} size={18} color={color} />
+      </View>
     </Tappable>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   target: {
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,
@@ -43,4 +46,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.pill,
   },
-});
+  circle: { padding: 5, borderRadius: radius.pill, backgroundColor: colors.scrim },
+}));

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { type StyleProp, StyleSheet, type TextStyle, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '@/constants/colors';
 import { useRightToLeft } from '@/hooks/language/useLanguage';
 import { useColors } from '@/hooks/theme/useColors';
@@ -10,13 +10,12 @@ interface Props {
   name: IconName;
   size?: number;
   color?: ColorName;
-  style?: StyleProp<TextStyle>;
 }
 
 const POINTS_SIDEWAYS = /^((arrow|chevron)-(back|forward|undo)|send|log-(in|out))/;
 
 /** Decorative icon: the parent provides the accessibility label. Arrows are mirrored in RTL. */
-export function Icon({ name, size = 20, color = 'text', style }: Props) {
+export function Icon({ name, size = 20, color = 'text' }: Props) {
   const colors = useColors();
   const mirrored = useRightToLeft() && POINTS_SIDEWAYS.test(name);
   // The fixed size prevents layout shift while the icon font loads.
@@ -25,7 +24,7 @@ export function Icon({ name, size = 20, color = 'text', style }: Props) {
       aria-hidden
       style={[styles.box, { width: size, height: size }, mirrored && styles.mirrored]}
     >
-      <Ionicons name={name} size={size} color={colors[color]} style={style} />
+      <Ionicons name={name} size={size} color={colors[color]} />
     </View>
   );
 }

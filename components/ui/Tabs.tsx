@@ -1,10 +1,14 @@
-import { type ComponentRef, useEffect, useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useState } from 'react';
+import { type LayoutRectangle, ScrollView, View } from 'react-native';
 import { space, TOUCH_TARGET } from '@/constants/metrics';
+import { useScrollIntoView } from '@/hooks/core/useScrollIntoView';
 import { createThemedStyles } from '@/hooks/theme/useColors';
+import { useLayout } from '@/hooks/theme/useLayout';
 import { DirectionView } from './DirectionView';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
+
+const MAX_FULL_SIZE_TAB_COUNT = 4;
 
 interface Props<Key extends string> {
   tabs: readonly { key: Key; label: string; count?: number }[];
@@ -12,25 +16,24 @@ interface Props<Key extends string> {
   onChange(key: Key): void;
 }
 
+/** On a phone the tabs fill the width, and scroll only if they do not fit. */
 export function Tabs<Key extends string>({ tabs, current, onChange }: Props<Key>) {
   const styles = useStyles();
-  const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
-  const [tabOffsets, setTabOffsets] = useState<Record<string, number>>({});
-  const currentOffset = tabOffsets[current] ?? 0;
-  useEffect(() => {
-    scrollView.current?.scrollTo({ x: Math.max(0, currentOffset - space.huge), animated: false });
-  }, [currentOffset]);
+  const { wide } = useLayout();
+  const [tabLayouts, setTabLayouts] = useState<Record<string, LayoutRectangle>>({});
+  const scrollProps = useScrollIntoView(tabLayouts[current]);
+  const isCompact = !wide && tabs.length > MAX_FULL_SIZE_TAB_COUNT;
 
   // The scroll view stays LTR because RTL scroll offsets differ between platforms.
   return (
     <DirectionView leftToRight style={styles.rule}>
       <ScrollView
-        ref={scrollView}
+        {...scrollProps}
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.content}
       >
-        <DirectionView role="tablist" style={styles.tabList}>
+        <DirectionView role="tablist" style={[styles.tabList, wide && styles.wideTabList]}>
           {tabs.map(({ key, label, count }) => {
             const isActive = key === current;
             return (
@@ -41,19 +44,22 @@ export function Tabs<Key extends string>({ tabs, current, onChange }: Props<Key>
                 aria-selected={isActive}
                 onPress={() => onChange(key)}
                 onLayout={({ nativeEvent: { layout } }) =>
-                  setTabOffsets((offsets) => ({ ...offsets, [key]: layout.x }))
+                  setTabLayouts((layouts) => ({ ...layouts, [key]: layout }))
                 }
-                style={[styles.tab, isActive && styles.active]}
+                style={[styles.tab, !wide && styles.phoneTab, isActive && styles.active]}
               >
                 <Text
-                  variant="strong"
+                  variant={isCompact ? 'label' : 'strong'}
                   color={isActive ? 'text' : 'secondary'}
                   style={isActive && styles.bold}
                 >
                   {label}
                 </Text>
                 {count !== undefined && (
-                  <Text variant="label" color={isActive ? 'accentText' : 'muted'}>
+                  <Text
+                    variant={isCompact ? 'tag' : 'label'}
+                    color={isActive ? 'accentText' : 'muted'}
+                  >
                     {count}
                   </Text>
                 )}
@@ -69,14 +75,16 @@ export function Tabs<Key extends string>({ tabs, current, onChange }: Props<Key>
 const useStyles = createThemedStyles((colors) => ({
   rule: { borderBottomWidth: 1, borderColor: colors.line },
   content: { flexGrow: 1 },
-  tabList: { flexGrow: 1, flexDirection: 'row', gap: space.lg },
+  tabList: { flexGrow: 1, flexDirection: 'row', gap: space.sm },
+  wideTabList: { gap: space.lg },
+  phoneTab: { flexGrow: 1 },
   tab: {
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 6,
+    gap: space.xs,
     borderBottomWidth: 2,
     borderColor: 'transparent',
   },
