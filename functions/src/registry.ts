@@ -4,6 +4,7 @@ import { alertsArea } from './alerts';
 import { catalogueArea } from './catalogue';
 import { chatArea } from './chat';
 import { dealerArea } from './dealer';
+import { formatArea } from './format';
 import { listingsArea } from './listings';
 import { moderationArea } from './moderation';
 import { offersArea } from './offers';
@@ -20,6 +21,7 @@ const areas: Area[] = [
   catalogueArea,
   chatArea,
   dealerArea,
+  formatArea,
   listingsArea,
   moderationArea,
   offersArea,

@@ -4,6 +4,7 @@ import { EXPORT_RATE_LIMIT } from '@/domain/privacy/limits';
 import { withDates } from '@/domain/storage/withDates';
 import type { Callable } from '../core/area';
 import { spendQuota } from '../core/quota';
+import { DATABASE_FORMAT_VERSION } from '../format/recordDatabaseFormat';
 import { DATA_INVENTORY } from './dataInventory';
 
 /** Returns the exported documents of `userId`, keyed by collection name. */
@@ -28,6 +29,7 @@ export const exportUserData: Callable<'exportUserData'> = {
   async run(server, caller) {
     await spendQuota(server, caller.id, EXPORT_RATE_LIMIT);
     const userData = await readUserData(server.db, caller.id);
-    return { json: JSON.stringify({ exportedAt: server.now(), ...userData }, null, 2) };
+    const header = { formatVersion: DATABASE_FORMAT_VERSION, exportedAt: server.now() };
+    return { json: JSON.stringify({ ...header, ...userData }, null, 2) };
   },
 };

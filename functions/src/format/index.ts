@@ -1,0 +1,4 @@
+import type { Area } from '../core/area';
+import { recordDatabaseFormat } from './recordDatabaseFormat';
+
+export const formatArea: Area = { jobs: { recordDatabaseFormat } };
