@@ -74,10 +74,25 @@ describe('a listing held for a duplicate photo', () => {
     );
   });
 
-  test('is not changed by a decision on a superseded revision', async () => {
+  test('leaves the queue when the seller replaces the held revision', async () => {
     await submitListing({});
-    await decideReport(backend, moderator, 'rejectRevision', report);
-    expect(await readListingStatus()).toBe('active');
+    expect((await readReport(backend, report)).status).toBe('dismissed');
+  });
+
+  test('has one open report if the next revision is held too', async () => {
+    const photoUrl = await backend.uploadPhoto(seller, await randomPhoto('original', 480));
+    await submitListing({ photoUrls: [photoUrl] });
+    const reports = await backend.readCollection('reports');
+    expect(reports.filter(({ status }) => status === 'open')).toMatchObject([
+      { evidence: { finding: { revision: 2 } } },
+    ]);
+  });
+
+  test('rejects a decision on a superseded revision', async () => {
+    await submitListing({});
+    await expect(decideReport(backend, moderator, 'rejectRevision', report)).rejects.toThrow(
+      'moderation.errors.alreadyDecided',
+    );
   });
 });
 

@@ -14,6 +14,7 @@ import { readDocument } from '../core/documents';
 import { reserveQuota } from '../core/quota';
 import { plainIdSchema } from '../core/schemas';
 import type { Server } from '../core/server';
+import { prepareRevisionReportDismissal } from '../moderation/resolveReports';
 import { canonicalizePhotoUrl, requireMedia } from '../photos/photoFiles';
 import { buildPendingListing } from './buildPendingListing';
 import { getDeletedListingsCollection, getReviewRef } from './collections';
@@ -75,8 +76,11 @@ async function editListing(
   const isModelChanged = content.brand !== listing.brand || content.model !== listing.model;
   if (isModelChanged && !canChangeModel(listing)) throw new AppError('listings.errors.modelFixed');
   const writeQuota = await reserveQuota(server, tx, listing.sellerId, EDIT_RATE_LIMIT);
+  const dismissReport =
+    review.verdict === 'held' ? await prepareRevisionReportDismissal(server, tx, listing.id) : null;
 
   writeQuota();
+  dismissReport?.();
   writeRevision(server, tx, { listing, review: { ...review, stockNumber } }, content);
 }
 

@@ -1,5 +1,6 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { EVIDENCE_RETENTION_MS } from '@/domain/moderation/limits';
+import type { SystemFinding } from '@/domain/moderation/systemReport';
 import type { Report, ReportOutcome } from '@/domain/moderation/types';
 import { after } from '@/domain/time/durations';
 import { type DeferredWrite, readDocuments } from '../core/documents';
@@ -18,13 +19,24 @@ export function resolveReports(
     tx.update(getReportsCollection(db).doc(id), { status, resolvedAt, evidenceExpiresAt });
 }
 
-/** Dismisses the system report of a held sale that the seller undoes. */
-export async function prepareSaleReportDismissal(
+async function prepareSystemReportDismissal(
   server: Server,
   tx: Transaction,
-  saleId: string,
+  listingId: string,
+  reason: SystemFinding['kind'],
 ): Promise<DeferredWrite | null> {
-  const openReportsQuery = getOpenReportsQuery(server.db, { type: 'listing', id: saleId });
-  const reports = await readDocuments(openReportsQuery.where('reason', '==', 'heldSale'), tx);
+  const openReportsQuery = getOpenReportsQuery(server.db, { type: 'listing', id: listingId });
+  const reports = await readDocuments(openReportsQuery.where('reason', '==', reason), tx);
   return reports.length > 0 ? () => resolveReports(server, tx, reports, 'dismissed') : null;
 }
+
+/** Dismisses the system report of a held sale that the seller undoes. */
+export const prepareSaleReportDismissal = (server: Server, tx: Transaction, saleId: string) =>
+  prepareSystemReportDismissal(server, tx, saleId, 'heldSale');
+
+/** Dismisses the system report of a held revision that the seller replaces. */
+export const prepareRevisionReportDismissal = (
+  server: Server,
+  tx: Transaction,
+  listingId: string,
+) => prepareSystemReportDismissal(server, tx, listingId, 'heldRevision');
