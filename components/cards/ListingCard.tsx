@@ -33,16 +33,16 @@ export const ListingCard = memo(function ListingCard({ listing, preview }: Props
   const { wide } = useLayout();
   const facts = useListingFacts(listing);
   const tier = useTier(listing);
-  const sold = listing.status === 'sold';
-  const framed = !sold && tier !== 'none';
-  const price = sold ? listing.soldPriceIls : listing.priceIls;
+  const isSold = listing.status === 'sold';
+  const hasTierBorder = !isSold && tier !== 'none';
+  const price = isSold ? listing.soldPriceIls : listing.priceIls;
 
   const content = (
     <>
-      <View style={[styles.picture, wide && !framed && styles.largePicture]}>
+      <View style={[styles.picture, wide && !hasTierBorder && styles.largePicture]}>
         <Photo url={listing.thumbUrl} alt="" style={styles.photo} />
-        {sold && <SoldBand />}
-        {framed && (
+        {isSold && <SoldBand />}
+        {hasTierBorder && (
           <View style={styles.badge}>
             <TierPill tier={tier} />
           </View>
@@ -66,14 +66,14 @@ export const ListingCard = memo(function ListingCard({ listing, preview }: Props
     </>
   );
 
-  if (preview) return <View style={framed && styles.frame}>{content}</View>;
+  if (preview) return <View style={hasTierBorder && styles.frame}>{content}</View>;
   return (
-    <View testID={sold ? 'sold-card' : 'listing-card'} style={framed && styles.frame}>
+    <View testID={isSold ? 'sold-card' : 'listing-card'} style={hasTierBorder && styles.frame}>
       <Tappable role="link" label={null} onPress={() => openScreen('Listing', { id: listing.id })}>
         {content}
       </Tappable>
-      {!sold && (
-        <View style={[styles.heart, framed && styles.framedHeart]}>
+      {!isSold && (
+        <View style={[styles.heart, hasTierBorder && styles.framedHeart]}>
           <SaveHeart listing={listing} />
         </View>
       )}

@@ -34,7 +34,7 @@ export function ListingPage({ summary, fullListing, isOwner }: ListingDetail) {
   usePageTitle(listingTitle(summary));
 
   const listing = fullListing.data ?? null;
-  const buyable = !isOwner && (!listing || isOnSale(listing));
+  const canBuy = !isOwner && (!listing || isOnSale(listing));
   const galleryWidth = wide ? Math.round((contentWidth - space.xl) * GALLERY_WIDTH_RATIO) : width;
 
   const gallery = (
@@ -56,7 +56,7 @@ export function ListingPage({ summary, fullListing, isOwner }: ListingDetail) {
       />
       <Row gap="xs">
         {(!listing || isPublic(listing)) && <ShareButton listing={summary} />}
-        {buyable && <SaveHeart listing={summary} isLarge />}
+        {canBuy && <SaveHeart listing={summary} isLarge />}
       </Row>
     </Row>
   );
@@ -68,7 +68,7 @@ export function ListingPage({ summary, fullListing, isOwner }: ListingDetail) {
   );
   const actions = isOwner
     ? listing && <OwnerActions listing={listing} />
-    : buyable && <ContactActions listing={summary} />;
+    : canBuy && <ContactActions listing={summary} />;
   const insights = listing && <PriceInsights listing={listing} />;
   const facts = <Facts watch={summary} />;
   const seller = <SellerSection summary={summary} fullListing={fullListing} isOwner={isOwner} />;

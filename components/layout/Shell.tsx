@@ -37,33 +37,35 @@ interface Props {
 export function Shell({ screen, tab, children }: Props) {
   const styles = useStyles();
   const { wide } = useLayout();
-  const online = useOnline();
+  const isOnline = useOnline();
   const insets = useSafeAreaInsets();
-  const typing = useKeyboardHeight() > 0;
-  const header = wide && !FULL_SCREEN.includes(screen);
-  const dock = !wide && !typing && !WITHOUT_DOCK.includes(screen);
+  const isKeyboardOpen = useKeyboardHeight() > 0;
+  const hasHeader = wide && !FULL_SCREEN.includes(screen);
+  const hasDock = !wide && !isKeyboardOpen && !WITHOUT_DOCK.includes(screen);
 
   // Screens receive only the insets that the header, banner and dock have not consumed.
   const remaining = useMemo(
     () => ({
       ...insets,
-      top: header || !online ? 0 : insets.top,
-      bottom: dock || typing ? 0 : insets.bottom,
+      top: hasHeader || !isOnline ? 0 : insets.top,
+      bottom: hasDock || isKeyboardOpen ? 0 : insets.bottom,
     }),
-    [insets, header, online, dock, typing],
+    [insets, hasHeader, isOnline, hasDock, isKeyboardOpen],
   );
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      <StatusBar style={online && (header || DARK_AT_TOP.includes(screen)) ? 'light' : 'auto'} />
-      {!online && <OfflineBanner topInset={insets.top} />}
-      {header && <WideHeader current={screen} topInset={online ? insets.top : 0} />}
+      <StatusBar
+        style={isOnline && (hasHeader || DARK_AT_TOP.includes(screen)) ? 'light' : 'auto'}
+      />
+      {!isOnline && <OfflineBanner topInset={insets.top} />}
+      {hasHeader && <WideHeader current={screen} topInset={isOnline ? insets.top : 0} />}
       <View role="main" style={styles.page}>
         <WindowInsetsContext value={insets}>
           <SafeAreaInsetsContext value={remaining}>{children}</SafeAreaInsetsContext>
         </WindowInsetsContext>
       </View>
-      {dock && <Dock current={tab} bottomInset={insets.bottom} />}
+      {hasDock && <Dock current={tab} bottomInset={insets.bottom} />}
       <ToastHost />
     </KeyboardAvoidingView>
   );

@@ -12,17 +12,17 @@ interface Props {
   color?: ColorName;
 }
 
-const POINTS_SIDEWAYS = /^((arrow|chevron)-(back|forward|undo)|send|log-(in|out))/;
+const DIRECTIONAL_ICON_PATTERN = /^((arrow|chevron)-(back|forward|undo)|send|log-(in|out))/;
 
 /** Decorative icon: the parent provides the accessibility label. Arrows are mirrored in RTL. */
 export function Icon({ name, size = 20, color = 'text' }: Props) {
   const colors = useColors();
-  const mirrored = useRightToLeft() && POINTS_SIDEWAYS.test(name);
+  const isMirrored = useRightToLeft() && DIRECTIONAL_ICON_PATTERN.test(name);
   // The fixed size prevents layout shift while the icon font loads.
   return (
     <View
       aria-hidden
-      style={[styles.box, { width: size, height: size }, mirrored && styles.mirrored]}
+      style={[styles.box, { width: size, height: size }, isMirrored && styles.mirrored]}
     >
       <Ionicons name={name} size={size} color={colors[color]} />
     </View>

@@ -11,15 +11,15 @@ test.each([
   'Sub 126610',
   'אב',
   'x'.repeat(30),
-])('%s is a name', (value) => {
+])('accepts %s', (value) => {
   expect(checkDisplayName(value)).toEqual({ ok: true, value });
 });
 
-test('spaces and the marks that a keyboard adds are cleaned away', () => {
+test('removes extra whitespace and direction marks', () => {
   expect(checkDisplayName('\u200f  אספן \n מהצפון ')).toEqual({ ok: true, value: 'אספן מהצפון' });
 });
 
-const REFUSED = {
+const INVALID_NAMES_BY_REASON = {
   length: ['', ' a ', 'x'.repeat(31), '\u200d\u200d', '\u3164\u3164'],
   contact: ['Shop 050-555-0142', 'example.co.il', 'a@example.com'],
   controls: ['\u202egohaM', 'Shop\u2066'],
@@ -42,12 +42,12 @@ const REFUSED = {
   ],
 };
 
-describe.each(Object.entries(REFUSED))('%s', (reason, names) => {
-  test.each(names)('%j', (name) => {
+describe.each(Object.entries(INVALID_NAMES_BY_REASON))('with reason %s', (reason, names) => {
+  test.each(names)('rejects %j', (name) => {
     expect(checkDisplayName(name)).toEqual({ ok: false, reason });
   });
 });
 
-test('a flood is refused for its length', () => {
+test('rejects a very long input with reason length', () => {
   expect(checkDisplayName(flood('a.'))).toEqual({ ok: false, reason: 'length' });
 });

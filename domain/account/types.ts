@@ -31,7 +31,7 @@ export interface UserSettings {
   notify: Record<NotificationTopic, boolean>;
 }
 
-export const defaultSettings = (language: Language): UserSettings => ({
+export const buildDefaultSettings = (language: Language): UserSettings => ({
   language,
   pushToken: null,
   notify: { priceDrops: true, savedSearches: true, messages: true, offers: true },

@@ -32,9 +32,12 @@ const areas: Area[] = [
   sharingArea,
 ];
 
-const gather = (kind: keyof Area) => Object.assign({}, ...areas.map((area) => area[kind]));
+const collectFunctions = (kind: keyof Area) =>
+  Object.assign({}, ...areas.map((area) => area[kind]));
 
-export const callables: Record<CallName, Callable<CallName, keyof Callers>> = gather('callables');
-export const triggers: Record<string, Trigger<unknown, string>> = gather('triggers');
-export const jobs: Record<string, Job> = gather('jobs');
-export const pages: Record<string, Page> = gather('pages');
+export const callables: Record<CallName, Callable<CallName, keyof Callers>> = collectFunctions(
+  'callables',
+);
+export const triggers: Record<string, Trigger<unknown, string>> = collectFunctions('triggers');
+export const jobs: Record<string, Job> = collectFunctions('jobs');
+export const pages: Record<string, Page> = collectFunctions('pages');

@@ -1,5 +1,5 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
-import { defaultSettings, type User } from '@/domain/account/types';
+import { buildDefaultSettings, type User } from '@/domain/account/types';
 import type { Language } from '@/domain/language/languages';
 import { getPrivateAccountRef, getSettingsRef, getUsersCollection } from './collections';
 
@@ -12,5 +12,5 @@ export function writeProfile(
 ): void {
   tx.set(getUsersCollection(db).doc(user.id), user);
   tx.set(getPrivateAccountRef(db, user.id), { email, termsAcceptedAt: user.createdAt });
-  tx.set(getSettingsRef(db, user.id), defaultSettings(language));
+  tx.set(getSettingsRef(db, user.id), buildDefaultSettings(language));
 }

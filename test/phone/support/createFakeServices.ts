@@ -1,4 +1,4 @@
-import { defaultSettings } from '@/domain/account/types';
+import { buildDefaultSettings } from '@/domain/account/types';
 import { photoLibrary } from '@/services/photos/photoLibrary';
 import { CONVERSATION, MESSAGES, OFFER } from '../fixtures/chat';
 import { buildReview, LISTINGS, SOLD_LISTING } from '../fixtures/listings';
@@ -25,7 +25,7 @@ export const createFakeServices = (user) => ({
       return jest.fn();
     },
     watchUser: mockSubscription(findUser),
-    watchSettings: mockSubscription(() => defaultSettings('en')),
+    watchSettings: mockSubscription(() => buildDefaultSettings('en')),
     readUser: async (id) => findUser(id),
     readRoleClaim: async (role) => role,
     isSignInLink: (link) => link.includes('oobCode'),
