@@ -19,7 +19,7 @@ export function CountedField({ maxCharacterCount, error, ...field }: Props) {
     <Field
       {...field}
       multiline
-      hint={t('moderation.characterCount', { length, max: maxCharacterCount })}
+      hint={t('common.characterCount', { length, max: maxCharacterCount })}
       error={error && t(error.code, error.values)}
     />
   );

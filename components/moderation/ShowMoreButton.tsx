@@ -5,5 +5,5 @@ import { Button } from '../ui/Button';
 export function ShowMoreButton({ list }: { list: PagedList<unknown> }) {
   const t = useT();
   if (!list.hasMore) return null;
-  return <Button variant="outlined" label={t('moderation.showMore')} onPress={list.loadMore} />;
+  return <Button variant="outlined" label={t('common.showMore')} onPress={list.loadMore} />;
 }

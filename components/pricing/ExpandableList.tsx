@@ -21,7 +21,7 @@ export function ExpandableList<Item>({ items, initialCount, children }: Props<It
       {items.length > visibleCount && (
         <Button
           variant="text"
-          label={t('pricing.showMore')}
+          label={t('common.showMore')}
           onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         />
       )}

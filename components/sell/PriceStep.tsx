@@ -60,7 +60,7 @@ export function PriceStep({ wizard }: { wizard: WizardState }) {
             placeholder={t('sell.fields.descriptionPlaceholder')}
           />
           <Text variant="small" color="secondary" align="end">
-            {t('sell.fields.characterCount', {
+            {t('common.characterCount', {
               length: formatNumber(cleanParagraphs(form.description).length),
               max: formatNumber(LISTING_LIMITS.descriptionLength),
             })}

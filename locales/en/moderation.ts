@@ -10,7 +10,6 @@ export const moderation = {
     sentTitle: 'We review reports within 24 hours',
     sentBody: "Thank you. You'll get an alert once yours has been reviewed.",
   },
-  characterCount: '{{length}} of {{max}} characters',
   reasons: {
     fake: 'Fake',
     stolen: 'Stolen',
@@ -24,7 +23,6 @@ export const moderation = {
   moderate: 'Moderate',
   noAccessTitle: 'Moderators only',
   noAccessBody: "Your account doesn't have access to this page.",
-  showMore: 'Show more',
   queue: {
     tab: 'Queue',
     emptyTitle: 'No open reports',

@@ -5,7 +5,6 @@ export const pricing = {
   salesThisMonth_one: '1 sale this month',
   salesThisMonth_other: '{{count}} sales this month',
   monthAverage: '{{month}} average',
-  showMore: 'Show more',
   noReference: 'No reference',
   priceKind: { final: 'Final price', lastAsking: 'Last asking price', asking: 'Asking price' },
   soldOn: 'Sold {{date}}',

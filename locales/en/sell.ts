@@ -76,7 +76,6 @@ export const sell = {
     cityPlaceholder: 'Choose a city',
     description: 'Description',
     descriptionPlaceholder: 'Service history, marks, extra links, warranty…',
-    characterCount: '{{length}} of {{max}} characters',
     stockNumber: 'Stock number',
     stockNumberHint: 'For your own records. Only you see it.',
   },

@@ -12,7 +12,6 @@ export const moderation: Hebrew<'moderation'> = {
     sentTitle: 'אנחנו בודקים דיווחים בתוך 24 שעות',
     sentBody: 'תודה. נשלח לך התראה כשהבדיקה תסתיים.',
   },
-  characterCount: '{{length}} מתוך {{max}} תווים',
   reasons: {
     fake: 'זיוף',
     stolen: 'שעון גנוב',
@@ -26,7 +25,6 @@ export const moderation: Hebrew<'moderation'> = {
   moderate: 'לתיק הבקרה',
   noAccessTitle: 'לצוות הבקרה בלבד',
   noAccessBody: 'לחשבון שלך אין גישה לעמוד הזה.',
-  showMore: 'להציג עוד',
   queue: {
     tab: 'תור',
     emptyTitle: 'אין דיווחים פתוחים',

@@ -9,7 +9,6 @@ export const pricing: Hebrew<'pricing'> = {
   salesThisMonth_two: 'שתי מכירות החודש',
   salesThisMonth_other: '{{count}} מכירות החודש',
   monthAverage: 'ממוצע {{month}}',
-  showMore: 'להציג עוד',
   noReference: 'ללא רפרנס',
   priceKind: { final: 'מחיר סופי', lastAsking: 'מחיר מבוקש אחרון', asking: 'מחיר מבוקש' },
   soldOn: 'נמכר ב־{{date}}',

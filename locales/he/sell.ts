@@ -79,7 +79,6 @@ export const sell: Hebrew<'sell'> = {
     cityPlaceholder: 'בחירת עיר',
     description: 'תיאור',
     descriptionPlaceholder: 'טיפולים, סימני שימוש, חוליות נוספות, אחריות…',
-    characterCount: '{{length}} מתוך {{max}} תווים',
     stockNumber: 'מספר מלאי',
     stockNumberHint: 'לשימוש אישי. מוצג רק לך.',
   },
