@@ -18,7 +18,7 @@ type OpenPage = (
 export const test = base.extend<{ openPage: OpenPage }, { backend: TestBackend }>({
   backend: [({}, use) => use(new TestBackend(TEST_STACK_CONFIG, PROJECT_ID)), { scope: 'worker' }],
 
-  async openPage({ browser }, use) {
+  async openPage({ backend, browser }, use) {
     const cleanups: (() => Promise<void>)[] = [];
     const pageErrors: Error[] = [];
     await use(async (user, path = '/', options) => {
@@ -35,6 +35,8 @@ export const test = base.extend<{ openPage: OpenPage }, { backend: TestBackend }
       return page;
     });
     await Promise.all(cleanups.map((runCleanup) => runCleanup()));
+    // The emulators run no schedules, and unfolded rows would slow down every later test.
+    await backend.runJobs('foldCatalogue');
     expect(pageErrors).toEqual([]);
   },
 });
