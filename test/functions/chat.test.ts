@@ -103,9 +103,12 @@ describe('a conversation that is unread for both parties', () => {
     expect(await readUnreadIds(buyer)).toEqual([]);
   });
 
-  test('a block clears both flags', async () => {
+  test.each([
+    ['its trigger', () => backend.deliverTriggers()],
+    ['the retry job', () => backend.runJobs('retryMissedBlocks')],
+  ])('a block clears both flags through %s', async (_description, processBlock) => {
     await addBlock(backend.server, seller.id, buyer.id);
-    await backend.deliverTriggers();
+    await processBlock();
     expect((await readConversation()).unreadFor).toEqual([]);
   });
 

@@ -5,6 +5,7 @@ import { addOffer } from '@/dev/seed/addOffer';
 import { pickContent } from '@/domain/listings/pickContent';
 import { EVIDENCE_MESSAGE_COUNT } from '@/domain/moderation/limits';
 import { DAY, SECOND } from '@/domain/time/durations';
+import { deleteListingData } from '@/functions/src/listings/deleteListing';
 import { openSystemReport } from '@/functions/src/moderation/openSystemReport';
 import { requestAccountDeletion } from '@/functions/src/privacy/requestAccountDeletion';
 import { duplicateAndReverse } from '../support/IsolatedBackend';
@@ -70,6 +71,28 @@ describe('listing evidence', () => {
   });
 });
 
+describe('while photo storage is unreadable', () => {
+  beforeEach(() => {
+    jest.spyOn(backend.server.media, 'read').mockRejectedValue(new Error('Storage timeout'));
+    jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  });
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test('a report is accepted and its photos are left to the retry job', async () => {
+    expect(await reportListing()).toMatchObject({ status: 'open', hasUncopiedPhotos: true });
+  });
+
+  test("a report does not block an unrelated account's deletion", async () => {
+    const otherSeller = await backend.createUser();
+    const otherListing = await backend.createListing(otherSeller);
+    await reportListing();
+    await requestAccountDeletion(backend.server, otherSeller.id);
+    await backend.runJobs('finishAccountDeletions');
+    expect(await backend.readDocument(`listings/${otherListing.id}`)).toBeNull();
+  });
+});
+
 describe('system report evidence', () => {
   async function openHeldSaleReport() {
     const finding = {
@@ -84,6 +107,13 @@ describe('system report evidence', () => {
     );
     return (await backend.readCollection('reports'))[0];
   }
+
+  test('keeps the photo of a listing that is deleted before the copy', async () => {
+    const report = await openHeldSaleReport();
+    await deleteListingData(backend.server, listing.id);
+    await backend.deliverTriggers();
+    expect(await readEvidencePhoto(report)).toEqual(photoBytes);
+  });
 
   test('is stored once per finding', async () => {
     await openHeldSaleReport();

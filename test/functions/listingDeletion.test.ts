@@ -1,3 +1,4 @@
+import { addSavedSearch } from '@/dev/seed/addSaved';
 import { getUserDirectory } from '@/domain/media/paths';
 import { DAY } from '@/domain/time/durations';
 import { deleteListingData } from '@/functions/src/listings/deleteListing';
@@ -43,6 +44,18 @@ test('the retry job finishes a deletion whose trigger was lost', async () => {
   await backend.runJobs('retryListingCleanups');
   expect(await readRemainingData(id)).toEqual([]);
 });
+
+test.each(['searchMatches', 'listingCheckpoints'])(
+  'the retry job deletes the %s of a deleted listing',
+  async (collectionName) => {
+    await addSavedSearch(backend.server, (await backend.createUser()).id, { query: 'rolex' });
+    const { id } = await publishListing();
+    expect(await backend.readCollection(collectionName)).toHaveLength(1);
+    await seller.runCommand(id, 'delete');
+    await backend.runJobs('retryListingCleanups');
+    expect(await backend.readCollection(collectionName)).toEqual([]);
+  },
+);
 
 test('deleteListingData resumes after a storage failure', async () => {
   const { id } = await publishListing();

@@ -1,6 +1,7 @@
 import { HOUR } from '@/domain/time/durations';
 import { readAlerts } from '../support/readAlerts';
 import { decideSale, sellListing } from '../support/sales';
+import { SellerDriver } from '../support/SellerDriver';
 import { setUpIsolatedBackend } from '../support/setUpIsolatedBackend';
 
 const backend = setUpIsolatedBackend();
@@ -72,6 +73,15 @@ describe('markSold', () => {
 });
 
 describe('undoSale', () => {
+  test('publishes an edit that the sale had cancelled', async () => {
+    await new SellerDriver(backend, seller).editListing(listing.id, { priceIls: 44_000 });
+    await markSold(43_000);
+    await backend.deliverTriggers();
+    await undoSale();
+    await backend.deliverTriggers();
+    expect(await readListing()).toMatchObject({ status: 'active', priceIls: 44_000 });
+  });
+
   test.each(['active', 'paused'])('restores the %s status within 24 hours', async (status) => {
     listing = await sellListing(backend, seller, 43_000, { status });
     backend.advanceTime(24 * HOUR - 1);

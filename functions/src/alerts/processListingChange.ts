@@ -43,14 +43,20 @@ export async function processListingChange(server: Server, listing: Listing): Pr
   }
 }
 
+/** Deletes the search matches and the checkpoint of a deleted listing. Idempotent. */
+export async function deleteListingAlertState(server: Server, listingId: string): Promise<void> {
+  await deleteSearchMatches(server, 'listingId', listingId);
+  const checkpointRef = getCheckpointsCollection(server.db).doc(listingId);
+  if (await readDocument(checkpointRef)) await checkpointRef.delete();
+}
+
 export const alertListingChange: Trigger<Listing> = {
   document: 'listings/{id}',
   when: (before, after) =>
     !after || !isDeepStrictEqual(pickFieldsIfOnSale(before), pickFieldsIfOnSale(after)),
   async run(server, { id }) {
     const listing = await readDocument(getListingsCollection(server.db).doc(id));
-    if (listing) return processListingChange(server, listing);
-    await deleteSearchMatches(server, 'listingId', id);
-    await getCheckpointsCollection(server.db).doc(id).delete();
+    if (listing) await processListingChange(server, listing);
+    else await deleteListingAlertState(server, id);
   },
 };

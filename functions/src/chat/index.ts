@@ -1,4 +1,4 @@
-import { applyBlock } from '../blocks/applyBlock';
+import { applyBlock, retryMissedBlocks } from '../blocks/applyBlock';
 import type { Area } from '../core/area';
 import { markConversationRead } from './markConversationRead';
 import { processNewMessage, retryUnprocessedMessages } from './processMessage';
@@ -6,5 +6,5 @@ import { processNewMessage, retryUnprocessedMessages } from './processMessage';
 export const chatArea: Area = {
   callables: { markConversationRead },
   triggers: { processNewMessage, applyBlock },
-  jobs: { retryUnprocessedMessages },
+  jobs: { retryUnprocessedMessages, retryMissedBlocks },
 };

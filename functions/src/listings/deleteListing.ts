@@ -1,9 +1,11 @@
 import type { Query, Transaction } from 'firebase-admin/firestore';
 import type { OwnedListing } from '@/domain/listings/review';
+import { deleteListingAlertState } from '../alerts/processListingChange';
 import type { Job, Trigger } from '../core/area';
 import { readDocument } from '../core/documents';
 import { processDocuments } from '../core/processDocuments';
 import type { Server } from '../core/server';
+import { copyEvidenceAboutUser } from '../moderation/evidencePhotos';
 import { getFingerprintsCollection } from '../photos/fingerprintStore';
 import {
   type DeletedListing,
@@ -44,6 +46,8 @@ async function finishCleanup(server: Server, listingId: string): Promise<void> {
   if (!cleanup) return;
   await deleteDocuments(getFingerprintsCollection(server.db).where('listingId', '==', listingId));
   await deleteDocuments(getPriceHistoryCollection(server.db).where('listingId', '==', listingId));
+  await deleteListingAlertState(server, listingId);
+  await copyEvidenceAboutUser(server, cleanup.sellerId);
   await deleteUnusedSellerPhotos(server, cleanup.sellerId, cleanup.photoUrls);
   await ref.update({ pendingCleanup: null });
 }

@@ -8,7 +8,7 @@ import { checkRejectionRules } from './checkRevision';
 import { getListingsCollection, getReviewRef } from './collections';
 import { readListingWithReview } from './ownedListing';
 import { writeListing } from './writeListing';
-import { buildNextRevision } from './writeRevision';
+import { resubmitCancelledRevision } from './writeRevision';
 import { type CheckResult, writeVerdict } from './writeVerdict';
 
 const VISIBILITY_BATCH_SIZE = 50;
@@ -60,10 +60,7 @@ export async function prepareListingRestore(
   if (!stored?.review.removal) return null;
   const { listing, review } = stored;
   const status = getNextStatus(listing.status, 'undoRemoval', stored.review.removal.previousStatus);
-  const canResubmit = review.verdict === 'cancelled' && canApplyEvent(status, 'approve');
-  const restoredReview = canResubmit
-    ? buildNextRevision(review, review.content, server.now())
-    : review;
+  const restoredReview = resubmitCancelledRevision(review, status, server.now());
   return () => {
     writeListing(server, tx, listing, { ...listing, status });
     tx.set(getReviewRef(server.db, listingId), { ...restoredReview, removal: null });

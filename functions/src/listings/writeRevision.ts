@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Transaction } from 'firebase-admin/firestore';
-import { getNextStatus } from '@/domain/listings/lifecycle';
+import { canApplyEvent, getNextStatus } from '@/domain/listings/lifecycle';
 import { getLatestContent, type ListingReview, type OwnedListing } from '@/domain/listings/review';
-import type { ListingContent } from '@/domain/listings/types';
+import type { ListingContent, ListingStatus } from '@/domain/listings/types';
 import { modelKey } from '@/domain/watches/modelKey';
 import type { Server } from '../core/server';
 import { getReviewRef } from './collections';
@@ -24,6 +24,16 @@ export const buildNextRevision = (
   rejections: [],
   pendingAlert: null,
 });
+
+/** Returns `review` with its cancelled revision resubmitted, if `status` allows a verdict again. */
+export function resubmitCancelledRevision(
+  review: ListingReview,
+  status: ListingStatus,
+  now: Date,
+): ListingReview {
+  const canResubmit = review.verdict === 'cancelled' && canApplyEvent(status, 'approve');
+  return canResubmit ? buildNextRevision(review, review.content, now) : review;
+}
 
 /** Stages `content` for the safety check. A published listing keeps its approved content. */
 export function writeRevision(

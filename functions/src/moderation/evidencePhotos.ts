@@ -57,10 +57,17 @@ export const copySystemReportPhotos: Trigger<Report> = {
   run: (server, { id }) => copyEvidencePhotos(server, id),
 };
 
+const queryUncopiedReports = ({ db }: Server) =>
+  getReportsCollection(db).where('hasUncopiedPhotos', '==', true);
+
+/** Finishes the outstanding copies for reports about `userId`. Call before deleting their photos. */
+export function copyEvidenceAboutUser(server: Server, userId: string): Promise<void> {
+  const query = queryUncopiedReports(server).where('targetUserId', '==', userId);
+  return processDocuments(query, ({ id }) => copyEvidencePhotos(server, id));
+}
+
 export const retryEvidenceCopies: Job = {
   schedule: 'every 5 minutes',
-  async run(server) {
-    const query = getReportsCollection(server.db).where('hasUncopiedPhotos', '==', true);
-    await processDocuments(query, ({ id }) => copyEvidencePhotos(server, id));
-  },
+  run: (server) =>
+    processDocuments(queryUncopiedReports(server), ({ id }) => copyEvidencePhotos(server, id)),
 };

@@ -91,6 +91,9 @@ export const fileReport: Callable<'fileReport'> = {
       spendQuota();
       tx.set(reportRef, report);
     });
-    await copyEvidencePhotos(server, report.id);
+    // The report is already stored, and `retryEvidenceCopies` repeats a failed copy.
+    await copyEvidencePhotos(server, report.id).catch((error) =>
+      console.error(`Failed to copy the photos of report ${report.id}.`, error),
+    );
   },
 };

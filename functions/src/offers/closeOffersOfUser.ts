@@ -4,6 +4,7 @@ import { readDocument } from '../core/documents';
 import { processDocuments } from '../core/processDocuments';
 import type { Server } from '../core/server';
 import { getListingsCollection } from '../listings/collections';
+import { hasSale } from '../sales/hasSale';
 import { cancelDeal } from './cancelDeal';
 import { getOffersCollection } from './collections';
 
@@ -13,16 +14,16 @@ function closeOffer(server: Server, offerId: string, party: Party): Promise<void
     const offer = await readDocument(ref, tx);
     if (offer?.status === 'pending') {
       tx.update(ref, buildTransitionUpdate(offer.madeBy === party ? 'withdraw' : 'decline', party));
-    } else if (offer?.status === 'accepted') {
+    } else if (offer?.status === 'accepted' && !(await hasSale(server.db, tx, offer.listingId))) {
       const listing = await readDocument(getListingsCollection(server.db).doc(offer.listingId), tx);
-      if (listing?.status !== 'sold') cancelDeal(server, tx, { offer, listing, party });
+      cancelDeal(server, tx, { offer, listing, party });
     }
   });
 }
 
 /**
  * Withdraws the pending offers that `userId` made, declines those they received, and cancels their
- * deals on unsold listings. Idempotent. Call it before deleting the user's listings.
+ * deals on unsold listings. Idempotent.
  */
 export async function closeOffersOfUser(server: Server, userId: string): Promise<void> {
   for (const party of ['buyer', 'seller'] as const) {

@@ -1,11 +1,11 @@
 import { deleteBlocksAgainstUser } from '../blocks/deleteBlocksAgainstUser';
 import type { Server } from '../core/server';
-import { retryEvidenceCopies } from '../moderation/evidencePhotos';
+import { copyEvidenceAboutUser } from '../moderation/evidencePhotos';
+import { closeOffersOfUser } from '../offers/closeOffersOfUser';
 import { anonymizeSalesOfUser } from '../sales/anonymizeSalesOfUser';
 import {
   anonymizePromotions,
   cleanUpListings,
-  closeOffersOnce,
   deleteListings,
   leaveConversations,
 } from './deletionSteps';
@@ -54,7 +54,7 @@ export const DATA_INVENTORY: InventoryEntry[] = [
   },
   // Reports about the user would identify the reporter, so they are not exported. Their evidence
   // has its own retention period, so its photos are copied before the listings are deleted.
-  { collection: 'reports', onDeletion: 'retain', runDeletionStep: retryEvidenceCopies.run },
+  { collection: 'reports', onDeletion: 'retain', runDeletionStep: copyEvidenceAboutUser },
   // The moderators' audit trail. It refers to users by id.
   { collection: 'moderationLog', onDeletion: 'retain' },
 
@@ -64,7 +64,7 @@ export const DATA_INVENTORY: InventoryEntry[] = [
     select: selectByFields('buyerId', 'sellerId'),
     exportedFields: ['conversationId', 'listingId', 'madeBy', 'amountIls', 'status', 'createdAt'],
     onDeletion: 'retain',
-    runDeletionStep: closeOffersOnce,
+    runDeletionStep: closeOffersOfUser,
   },
   {
     collection: 'conversations',

@@ -9,19 +9,9 @@ import type { Server } from '../core/server';
 import { getDeletedListingsCollection, getListingsCollection } from '../listings/collections';
 import { deleteListingData, writeDeletion } from '../listings/deleteListing';
 import { readListingWithReview } from '../listings/ownedListing';
-import { closeOffersOfUser } from '../offers/closeOffersOfUser';
 import { getOffersCollection } from '../offers/collections';
 import { getPromotionsCollection } from '../promotion/collections';
-import { getDeletionProgressRef } from './collections';
 import { deleteQueryResults } from './deleteQueryResults';
-
-/** A second run, after the sold listings have been deleted, would cancel their completed deals. */
-export async function closeOffersOnce(server: Server, userId: string): Promise<void> {
-  const progressRef = getDeletionProgressRef(server.db, userId);
-  if ((await readDocument(progressRef))?.hasClosedOffers) return;
-  await closeOffersOfUser(server, userId);
-  await progressRef.update({ hasClosedOffers: true });
-}
 
 /** Defers the cleanups to `cleanUpListings`, because each one reads all remaining listings. */
 export function deleteListings(server: Server, userId: string): Promise<void> {

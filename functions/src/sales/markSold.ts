@@ -17,19 +17,18 @@ import { writeListing } from '../listings/writeListing';
 import { openSystemReport } from '../moderation/openSystemReport';
 import { getSalesCollection } from './collections';
 
-/** Returns null while `modelKey` has too few counted sales to identify an outlier. */
-async function readPriceBounds(
-  { db }: Server,
-  tx: Transaction,
-  modelKey: string,
-): Promise<PriceBounds | null> {
+/**
+ * Returns null while `modelKey` has too few counted sales to identify an outlier. Reads outside the
+ * transaction, because a lock on these ranges would make concurrent sales of one model conflict.
+ */
+async function readPriceBounds({ db }: Server, modelKey: string): Promise<PriceBounds | null> {
   const { minSalesCountToHold } = SALE_LIMITS;
   const query = getSalesCollection(db)
     .where('modelKey', '==', modelKey)
     .where('status', '==', 'counted');
-  const lowestSales = await readDocuments(query.orderBy('priceIls').limit(minSalesCountToHold), tx);
+  const lowestSales = await readDocuments(query.orderBy('priceIls').limit(minSalesCountToHold));
   if (lowestSales.length < minSalesCountToHold) return null;
-  const highestSales = await readDocuments(query.orderBy('priceIls', 'desc').limit(1), tx);
+  const highestSales = await readDocuments(query.orderBy('priceIls', 'desc').limit(1));
   const prices = [...lowestSales, ...highestSales].map(({ priceIls }) => priceIls);
   return { minPriceIls: Math.min(...prices), maxPriceIls: Math.max(...prices) };
 }
@@ -46,7 +45,7 @@ async function recordSale(
   if (previousSale && isRepeatedCall) return previousSale;
 
   const status = getNextStatus(listing.status, 'sell');
-  const bounds = await readPriceBounds(server, tx, listing.modelKey);
+  const bounds = await readPriceBounds(server, listing.modelKey);
   const writeQuota = await reserveQuota(server, tx, listing.sellerId, MARK_SOLD_RATE_LIMIT);
 
   const sale = buildSale(listing, soldPriceIls, server.now());

@@ -5,8 +5,10 @@ import { canUndoSale } from '@/domain/sales/soldListing';
 import type { Callable } from '../core/area';
 import { readDocument } from '../core/documents';
 import { plainIdSchema } from '../core/schemas';
+import { getReviewRef } from '../listings/collections';
 import { assertOwner, readListingWithReview } from '../listings/ownedListing';
 import { writeListing } from '../listings/writeListing';
+import { resubmitCancelledRevision } from '../listings/writeRevision';
 import { prepareSaleReportDismissal } from '../moderation/resolveReports';
 import { getSalesCollection } from './collections';
 
@@ -19,7 +21,7 @@ export const undoSale: Callable<'undoSale'> = {
       const saleRef = getSalesCollection(server.db).doc(listingId);
       const stored = await readListingWithReview(server.db, listingId, tx);
       assertOwner(stored, caller.id);
-      const { listing } = stored;
+      const { listing, review } = stored;
       const sale = await readDocument(saleRef, tx);
       if (!sale) throw new AppError('common.errors.notFound');
       if (sale.status === 'undone') return;
@@ -30,6 +32,10 @@ export const undoSale: Callable<'undoSale'> = {
 
       dismissReport?.();
       tx.update(saleRef, { status: 'undone', isIndexed: false });
+      tx.set(
+        getReviewRef(server.db, listingId),
+        resubmitCancelledRevision(review, status, server.now()),
+      );
       writeListing(server, tx, listing, {
         ...listing,
         status,
