@@ -25,6 +25,7 @@ import { SellScreen } from './sell/SellScreen';
 import { SellerScreen } from './sellers/SellerScreen';
 import { SettingsScreen } from './settings/SettingsScreen';
 
+export { translators } from '@/locales/translators';
 export { createLazyServices } from '@/services/createLazyServices';
 export { BackgroundTasks } from './BackgroundTasks';
 

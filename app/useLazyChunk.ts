@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import { AppError } from '@/domain/errors/AppError';
+import { setTranslators } from '@/hooks/language/useLanguage';
 
 type LazyChunk = typeof import('./lazyChunk');
 
@@ -15,7 +16,10 @@ export const useLazyChunk = create<{ chunk: LazyChunk | null; error: AppError | 
 export async function loadLazyChunk(): Promise<LazyChunk> {
   try {
     const chunk = useLazyChunk.getState().chunk ?? (await import('./lazyChunk'));
-    if (!useLazyChunk.getState().chunk) useLazyChunk.setState({ chunk, error: null });
+    if (!useLazyChunk.getState().chunk) {
+      setTranslators(chunk.translators);
+      useLazyChunk.setState({ chunk, error: null });
+    }
     return chunk;
   } catch (cause) {
     console.error(cause);

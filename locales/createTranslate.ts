@@ -2,7 +2,7 @@ import { createInstance } from 'i18next';
 import type { Language } from '@/domain/language/languages';
 import type { Messages, Translate } from './types';
 
-export function createTranslate(language: Language, messages: Messages): Translate {
+export function createTranslate(language: Language, messages: Partial<Messages>): Translate {
   const i18n = createInstance();
   void i18n.init({
     lng: language,

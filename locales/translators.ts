@@ -4,7 +4,7 @@ import { en } from './en';
 import { he } from './he';
 import type { Translate } from './types';
 
-/** Both languages at once, for the server. The app loads only the one in use. */
+/** Covers all messages. The app receives it with the lazy chunk. */
 export const translators: Record<Language, Translate> = {
   en: createTranslate('en', en),
   he: createTranslate('he', he),

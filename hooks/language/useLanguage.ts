@@ -1,59 +1,58 @@
 import { create } from 'zustand';
-import { AppError } from '@/domain/errors/AppError';
 import type { Language } from '@/domain/language/languages';
 import { languageEntry } from '@/domain/language/languageEntry';
 import { createTranslate } from '@/locales/createTranslate';
+import { initialMessages as englishMessages } from '@/locales/en/initial';
+import { initialMessages as hebrewMessages } from '@/locales/he/initial';
 import type { Translate } from '@/locales/types';
 import { getServices } from '../core/services';
 
-const MESSAGES = {
-  en: async () => (await import('@/locales/en')).en,
-  he: async () => (await import('@/locales/he')).he,
-};
-
 interface LanguageState {
   language: Language;
-  t: Translate;
-  status: 'loading' | 'failed' | 'ready';
+  translators: Record<Language, Translate>;
+  isReady: boolean;
 }
 
 const useStore = create<LanguageState>(() => ({
   language: 'en',
-  t: (key) => key,
-  status: 'loading',
+  translators: {
+    en: createTranslate('en', englishMessages),
+    he: createTranslate('he', hebrewMessages),
+  },
+  isReady: false,
 }));
 
-/** Resolves to null on failure. On web, the messages of `language` are a separate download. */
-const loadTranslate = (language: Language): Promise<Translate | null> =>
-  MESSAGES[language]().then(
-    (messages) => createTranslate(language, messages),
-    () => null,
-  );
+const selectTranslate = ({ language, translators }: LanguageState) => translators[language];
+
+/** Replaces the initial translators, which cover only the messages of the initial bundle. */
+export function setTranslators(translators: LanguageState['translators']): void {
+  useStore.setState({ translators });
+}
+
+/** Returns true if the app must restart to change its layout direction. */
+function applyLanguage(language: Language): boolean {
+  const needsRestart = getServices().language.applyDirection(language);
+  useStore.setState({ language, isReady: true });
+  return needsRestart;
+}
 
 export async function restoreLanguage(): Promise<void> {
-  const services = getServices();
-  const language =
-    (await services.storage.read(languageEntry)) ?? services.language.getDeviceLanguage();
-  const t = await loadTranslate(language);
-  services.language.applyDirection(language);
-  useStore.setState(t ? { language, t, status: 'ready' } : { language, status: 'failed' });
+  const { storage, language } = getServices();
+  applyLanguage((await storage.read(languageEntry)) ?? language.getDeviceLanguage());
 }
 
-/** Changes nothing if the messages of `language` cannot be loaded or the choice cannot be stored. */
+/** Changes nothing if `language` cannot be stored, because a restart would revert only the text. */
 export async function changeLanguage(language: Language): Promise<void> {
-  const services = getServices();
-  const t = await loadTranslate(language);
-  if (!t) throw new AppError('common.errors.unreachable');
-  await services.storage.write(languageEntry, language);
-  const needsRestart = services.language.applyDirection(language);
-  useStore.setState({ language, t, status: 'ready' });
-  if (needsRestart) await services.language.restart();
+  await getServices().storage.write(languageEntry, language);
+  const needsRestart = applyLanguage(language);
+  if (needsRestart) await getServices().language.restart();
 }
 
-export const useT = () => useStore((state) => state.t);
+export const useT = () => useStore(selectTranslate);
 export const useLanguage = () => useStore((state) => state.language);
-export const useLanguageStatus = () => useStore((state) => state.status);
+export const useLanguageReady = () => useStore((state) => state.isReady);
 export const useRightToLeft = () => useLanguage() === 'he';
 
 /** Non-hook variant of `useT`. */
-export const translate: Translate = (key, values) => useStore.getState().t(key, values);
+export const translate: Translate = (key, values) =>
+  selectTranslate(useStore.getState())(key, values);

@@ -2,10 +2,9 @@ import { account } from './account';
 import { alerts } from './alerts';
 import { blocks } from './blocks';
 import { chat } from './chat';
-import { common } from './common';
 import { dealer } from './dealer';
 import { detail } from './detail';
-import { home } from './home';
+import { initialMessages } from './initial';
 import { listings } from './listings';
 import { moderation } from './moderation';
 import { offers } from './offers';
@@ -13,22 +12,19 @@ import { pricing } from './pricing';
 import { privacy } from './privacy';
 import { promotion } from './promotion';
 import { sales } from './sales';
-import { saved } from './saved';
-import { search } from './search';
 import { sell } from './sell';
 import { sellers } from './sellers';
 import { settings } from './settings';
 import { sharing } from './sharing';
 
 export const he = {
+  ...initialMessages,
   account,
   alerts,
   blocks,
   chat,
-  common,
   dealer,
   detail,
-  home,
   listings,
   moderation,
   offers,
@@ -36,8 +32,6 @@ export const he = {
   privacy,
   promotion,
   sales,
-  saved,
-  search,
   sell,
   sellers,
   settings,

@@ -1,6 +1,7 @@
 import { PASSWORD } from '@/dev/demo/logins';
 import { addConversation } from '@/dev/seed/addConversation';
 import { addMessage } from '@/dev/seed/addMessage';
+import { he } from '@/locales/he';
 import { expect, generateReference, test } from '../support/browser';
 import { getButton } from '../support/chatPage';
 import { createChatFixture } from '../support/createChatFixture';
@@ -19,6 +20,7 @@ test.beforeEach(async ({ backend }) => {
 });
 
 const getFirstCard = (page) => page.getByTestId('listing-card').first();
+const blockLazyChunk = (page) => page.route('**/lazyChunk-*.js', (route) => route.abort());
 
 test('with sign-in unreachable, Welcome shows the cause and browsing still works', async ({
   openPage,
@@ -86,7 +88,7 @@ test('with Firestore unreachable, screens show an error until it is back', async
 
 test('a lazy chunk that fails to load offers a retry', async ({ openPage }) => {
   const page = await openPage(null, 'about:blank');
-  await page.route('**/lazyChunk-*.js', (route) => route.abort());
+  await blockLazyChunk(page);
   await page.goto(`/listing/${listing.id}`);
   await expect(getVisibleText(page, UNREACHABLE_MESSAGE)).toBeVisible();
 
@@ -96,16 +98,14 @@ test('a lazy chunk that fails to load offers a retry', async ({ openPage }) => {
   await expect(page.getByText(listing.description)).toBeVisible();
 });
 
-test('messages that fail to load offer a retry in their language', async ({ openPage }) => {
+test('Home has all its messages without the lazy chunk', async ({ backend, openPage }) => {
+  await backend.runJobs('foldCatalogue');
+  const messageKeyPattern = new RegExp(`[">](${Object.keys(he).join('|')})\\.[a-z]`);
   const page = await openPage(null, 'about:blank', { locale: 'he-IL' });
-  const html = await (await page.request.get('/')).text();
-  const isChunk = ({ pathname }) => pathname.endsWith('.js') && !html.includes(pathname);
-  await page.route(isChunk, (route) => route.abort());
-  await page.goto('/');
-  await expect(page.getByText('הטעינה של מחוג לא הצליחה')).toBeVisible();
+  await blockLazyChunk(page);
 
-  await page.unrouteAll();
-  await getButton(page, 'ניסיון נוסף').click();
+  await page.goto('/');
 
   await expect(getFirstCard(page)).toBeVisible();
+  expect(await page.locator('#root').innerHTML()).not.toMatch(messageKeyPattern);
 });
