@@ -14,7 +14,7 @@ test('a percentage change is rounded to ten shekels', () => {
   expect(adjustPrice(12_900, { unit: 'percent', delta: -3 })).toBe(12_510);
 });
 
-test.each(['', '0', '-5', '91', '1,000', 'five'])('the percentage "%s" is refused', (text) => {
+test.each(['', '0', '-5', '91', '1,000', 'five'])('the percentage "%s" is rejected', (text) => {
   expect(parsePriceAdjustment({ direction: 'lower', unit: 'percent', text })).toMatchObject({
     code: 'dealer.errors.percent',
   });

@@ -53,7 +53,7 @@ export function adjustPrice(priceIls: number, { unit, delta }: PriceAdjustment):
   return priceIls + Math.round(changeIls / PERCENT_ROUNDING_ILS) * PERCENT_ROUNDING_ILS;
 }
 
-/** Bulk repricing refuses a price that the safety check would reject, so the listing stays on sale. */
+/** A price that would fail the safety check is an error here, so that the listing stays on sale. */
 export function validateNewPrice(priceIls: number): AppError | null {
   const { minPriceIls, maxPriceIls } = LISTING_LIMITS;
   if (priceIls >= minPriceIls && priceIls <= maxPriceIls) return null;

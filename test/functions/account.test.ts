@@ -15,27 +15,42 @@ const createProfile = (caller, displayName, overrides = {}) =>
     ...overrides,
   });
 
-test('a new profile is public without its email, and the server sets the role claim', async () => {
-  const caller = await createAuthUser();
-  await createProfile(caller, '  Carmel   Watches ', { role: 'moderator' });
+describe('a new profile', () => {
+  let caller;
 
-  expect(await backend.readDocument(`users/${caller.id}`)).toEqual({
-    id: caller.id,
-    displayName: 'Carmel Watches',
-    city: null,
-    role: 'user',
-    suspended: false,
-    emailConfirmed: false,
-    createdAt: expect.any(Date),
+  beforeEach(async () => {
+    caller = await createAuthUser();
+    await createProfile(caller, '  Carmel   Watches ', { role: 'moderator' });
   });
-  expect(await backend.readDocument(`users/${caller.id}/private/account`)).toMatchObject({
-    email: caller.email,
+
+  test('has only the public fields', async () => {
+    expect(await backend.readDocument(`users/${caller.id}`)).toEqual({
+      id: caller.id,
+      displayName: 'Carmel Watches',
+      city: null,
+      role: 'user',
+      suspended: false,
+      emailConfirmed: false,
+      createdAt: expect.any(Date),
+    });
   });
-  expect(await backend.readDocument(`users/${caller.id}/private/settings`)).toMatchObject({
-    language: 'he',
-    notify: { priceDrops: true, savedSearches: true, messages: true, offers: true },
+
+  test('stores the email in the private account document', async () => {
+    expect(await backend.readDocument(`users/${caller.id}/private/account`)).toMatchObject({
+      email: caller.email,
+    });
   });
-  expect((await backend.server.auth.getUser(caller.id)).customClaims).toEqual({ role: 'user' });
+
+  test('gets the default settings in its language', async () => {
+    expect(await backend.readDocument(`users/${caller.id}/private/settings`)).toMatchObject({
+      language: 'he',
+      notify: { priceDrops: true, savedSearches: true, messages: true, offers: true },
+    });
+  });
+
+  test('gets the role claim "user", regardless of the requested role', async () => {
+    expect((await backend.server.auth.getUser(caller.id)).customClaims).toEqual({ role: 'user' });
+  });
 });
 
 test('createProfile is idempotent', async () => {
@@ -47,20 +62,29 @@ test('createProfile is idempotent', async () => {
   });
 });
 
-test.each([
+describe.each([
   ['x', 'length'],
   ['x'.repeat(31), 'length'],
   ['Shit Watches', 'abusive'],
   ['בן זונה', 'abusive'],
   ['Call 050-555-0142', 'contact'],
-])('rejects the display name %j with reason %s', async (displayName, reason) => {
+])('the display name %j, invalid with reason %s', (displayName, reason) => {
   const expectedError = { code: `account.errors.name.${reason}` };
-  await expect(createProfile(await createAuthUser(), displayName)).rejects.toMatchObject(
-    expectedError,
-  );
-  await expect(
-    backend.callFunction(await backend.createUser(), 'updateProfile', { displayName, city: null }),
-  ).rejects.toMatchObject(expectedError);
+
+  test('is rejected by createProfile', async () => {
+    await expect(createProfile(await createAuthUser(), displayName)).rejects.toMatchObject(
+      expectedError,
+    );
+  });
+
+  test('is rejected by updateProfile', async () => {
+    await expect(
+      backend.callFunction(await backend.createUser(), 'updateProfile', {
+        displayName,
+        city: null,
+      }),
+    ).rejects.toMatchObject(expectedError);
+  });
 });
 
 test('createProfile requires acceptsTerms', async () => {

@@ -8,8 +8,7 @@ import { homeListings } from '@/domain/catalogue/homeListings';
 import { catalogueSummary } from '@/domain/catalogue/row';
 import { after, HOUR } from '@/domain/time/durations';
 import { readSnapshot, writeSnapshot } from '@/functions/src/catalogue/snapshotStore';
-import { readDocument } from '@/functions/src/core/documents';
-import { getListingsCollection } from '@/functions/src/listings/collections';
+import { readListing } from '@/functions/src/listings/readListing';
 import { writeListing } from '@/functions/src/listings/writeListing';
 import { setUpIsolatedBackend } from '../support/setUpIsolatedBackend';
 
@@ -20,7 +19,7 @@ const indexById = (items) =>
 
 const updateListing = (id, changes) =>
   backend.db.runTransaction(async (tx) => {
-    const before = await readDocument(getListingsCollection(backend.db).doc(id), tx);
+    const before = await readListing(backend.db, id, tx);
     if (before) writeListing(backend.server, tx, before, changes && { ...before, ...changes });
   });
 
@@ -59,7 +58,7 @@ test('the snapshot plus later rows equals the database after any sequence of cha
   );
 });
 
-test('a fold with nothing new keeps the snapshot, so caches stay valid', async () => {
+test('a fold without changed rows keeps the snapshot', async () => {
   await backend.createListing(await backend.createUser());
   await runFoldJob();
   const first = await backend.readDocument('catalogueSnapshots/current');
@@ -67,23 +66,43 @@ test('a fold with nothing new keeps the snapshot, so caches stay valid', async (
   expect(await backend.readDocument('catalogueSnapshots/current')).toEqual(first);
 });
 
-test('a large snapshot is stored in parts, and superseded parts are deleted', async () => {
+describe('a snapshot above the document size limit', () => {
   const full = randomBytes(2_000_000).toString('base64');
-  await writeSnapshot(backend.db, new Date(1000), { full, firstPage: '' });
-  expect(await backend.readCollection('catalogueParts')).toHaveLength(3);
-  expect(gunzipSync((await readSnapshot(backend.db)).bytes).toString() === full).toBe(true);
+  const readSnapshotText = async () =>
+    gunzipSync((await readSnapshot(backend.db)).bytes).toString();
 
-  await writeSnapshot(backend.db, new Date(3000), { full: 'newer', firstPage: '' });
-  await writeSnapshot(backend.db, new Date(2000), { full: 'stale', firstPage: '' });
-  expect(await backend.readCollection('catalogueParts')).toHaveLength(1);
-  expect(gunzipSync((await readSnapshot(backend.db)).bytes).toString()).toBe('newer');
+  async function writeSnapshotsOutOfOrder() {
+    await writeSnapshot(backend.db, new Date(3000), { full: 'newer', firstPage: '' });
+    await writeSnapshot(backend.db, new Date(2000), { full: 'stale', firstPage: '' });
+  }
+
+  beforeEach(() => writeSnapshot(backend.db, new Date(1000), { full, firstPage: '' }));
+
+  test('is stored in parts', async () => {
+    expect(await backend.readCollection('catalogueParts')).toHaveLength(3);
+  });
+
+  test('is read back unchanged', async () => {
+    // Compared as a boolean, so that a failure does not print megabytes of text.
+    expect((await readSnapshotText()) === full).toBe(true);
+  });
+
+  test('is replaced by the newest snapshot, regardless of the write order', async () => {
+    await writeSnapshotsOutOfOrder();
+    expect(await readSnapshotText()).toBe('newer');
+  });
+
+  test('has its parts deleted once it is superseded', async () => {
+    await writeSnapshotsOutOfOrder();
+    expect(await backend.readCollection('catalogueParts')).toHaveLength(1);
+  });
 });
 
-test('a tombstone is kept for as long as a device may need it', async () => {
-  const writeTombstone = (id, age) =>
+test('a fold deletes only the tombstones older than TOMBSTONE_TTL_MS', async () => {
+  const writeTombstone = (id, ageMs) =>
     backend.db
       .doc(`catalogueRows/${id}`)
-      .set({ version: 2, summary: null, changedAt: after(new Date(), -age) });
+      .set({ version: 2, summary: null, changedAt: after(new Date(), -ageMs) });
   await writeTombstone('old', TOMBSTONE_TTL_MS + HOUR);
   await writeTombstone('recent', TOMBSTONE_TTL_MS - HOUR);
   await runFoldJob();

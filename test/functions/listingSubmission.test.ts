@@ -33,7 +33,7 @@ test('three concurrent submissions with one id create one revision', async () =>
   expect((await seller.readListing(input.id)).review.revision).toBe(1);
 });
 
-test('text is stored clean, with English brand and model names', async () => {
+test('the submitted text is normalized', async () => {
   const id = await seller.submitListing({
     brand: ' רולקס ',
     model: 'submariner',
@@ -59,7 +59,7 @@ test('server-owned fields in the content are ignored', async () => {
 });
 
 test.each(['brand', 'model', 'reference', 'description'])(
-  'an over-long %s is refused with its limit',
+  'an over-long %s is rejected with its limit',
   async (field) => {
     const max = LISTING_LIMITS[`${field}Length`];
     await expect(seller.submitListing({ [field]: 'x'.repeat(max + 1) })).rejects.toMatchObject({
@@ -75,7 +75,7 @@ test.each([
   [{ year: 3000 }, 'listings.errors.year'],
   [{ priceIls: 45_000.5 }, 'common.errors.invalid'],
   [{ city: 'atlantis' }, 'common.errors.invalid'],
-])('%j is refused with %s', async (overrides, code) => {
+])('%j is rejected with %s', async (overrides, code) => {
   await expect(seller.submitListing(overrides)).rejects.toMatchObject({ code });
 });
 
@@ -122,7 +122,7 @@ test('a new stock number changes only the private document', async () => {
   });
 });
 
-test('a new listing past the daily limit is refused', async () => {
+test('a new listing past the daily limit is rejected', async () => {
   await exhaustQuota(NEW_LISTING_RATE_LIMIT);
   await expect(seller.submitListing()).rejects.toMatchObject({
     code: 'listings.errors.tooManyListings',
@@ -130,7 +130,7 @@ test('a new listing past the daily limit is refused', async () => {
   });
 });
 
-test('an edit past the daily limit is refused', async () => {
+test('an edit past the daily limit is rejected', async () => {
   const { id } = await backend.createListing(seller.account);
   await exhaustQuota(EDIT_RATE_LIMIT);
   await expect(seller.editListing(id, { priceIls: 40_000 })).rejects.toMatchObject({

@@ -19,7 +19,7 @@ let users;
 beforeEach(async () => {
   users = {
     owner: await backend.createUser(),
-    stranger: await backend.createUser(),
+    otherUser: await backend.createUser(),
     visitor: null,
   };
 });
@@ -37,7 +37,7 @@ const PRIVATE_STATES = [
 
 describe.each([
   ['owner', 'can', assertSucceeds],
-  ['stranger', 'cannot', assertFails],
+  ['otherUser', 'cannot', assertFails],
   ['visitor', 'cannot', assertFails],
 ])('the %s', (role, ownerOnlyVerb, assertOwnerOnly) => {
   const getDb = () => backend.getClient(users[role]);

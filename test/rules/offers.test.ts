@@ -204,9 +204,13 @@ describe('an existing offer', () => {
     await assertFails(updateDoc(ref, buildTransitionUpdate('accept', party)));
   });
 
-  test('its author cannot edit or delete it', async () => {
+  test('its author cannot edit it', async () => {
     const ref = getOfferRef(backend.getClient(buyer), (await seedOffer()).id);
     await assertFails(updateDoc(ref, { amountIls: 1 }));
+  });
+
+  test('its author cannot delete it', async () => {
+    const ref = getOfferRef(backend.getClient(buyer), (await seedOffer()).id);
     await assertFails(deleteDoc(ref));
   });
 });

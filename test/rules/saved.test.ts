@@ -22,7 +22,7 @@ import { setUpIsolatedBackend } from '../support/setUpIsolatedBackend';
 
 const backend = setUpIsolatedBackend();
 const owner = { id: 'owner', role: 'user' };
-const stranger = { id: 'stranger', role: 'user' };
+const otherUser = { id: 'otherUser', role: 'user' };
 const ID = 'owner_listing1';
 const TITLE_LENGTH = LISTING_LIMITS.brandLength + 1 + LISTING_LIMITS.modelLength;
 
@@ -40,8 +40,8 @@ const DOCUMENTS = {
 };
 
 beforeEach(async () => {
-  await Promise.all([backend.createUser(owner), backend.createUser(stranger)]);
-  await backend.createListing(stranger, { id: 'listing1', photoUrls: [] });
+  await Promise.all([backend.createUser(owner), backend.createUser(otherUser)]);
+  await backend.createListing(otherUser, { id: 'listing1', photoUrls: [] });
 });
 
 const getRef = (user, path) => doc(backend.getClient(user), path);
@@ -76,20 +76,20 @@ describe.each([
   test('only the owner can read a document', async () => {
     await createDocument();
     await assertSucceeds(listOwnerDocuments(owner, name));
-    for (const user of [stranger, null]) {
+    for (const user of [otherUser, null]) {
       await assertFails(getDoc(getRef(user, `${name}/${ID}`)));
       await assertFails(listOwnerDocuments(user, name));
     }
   });
 
-  test("a stranger cannot create the owner's document", () =>
-    assertFails(createWithQuota(name, { user: stranger })));
+  test("another user cannot create the owner's document", () =>
+    assertFails(createWithQuota(name, { user: otherUser })));
 
-  test("a stranger cannot delete the owner's document", async () => {
+  test("another user cannot delete the owner's document", async () => {
     await createDocument();
-    const batch = writeBatch(backend.getClient(stranger))
-      .delete(getRef(stranger, `${name}/${ID}`))
-      .set(getRef(stranger, `users/stranger/quotas/${name}`), buildQuota(-1));
+    const batch = writeBatch(backend.getClient(otherUser))
+      .delete(getRef(otherUser, `${name}/${ID}`))
+      .set(getRef(otherUser, `users/otherUser/quotas/${name}`), buildQuota(-1));
     await assertFails(batch.commit());
   });
 
@@ -149,12 +149,12 @@ test.each([
 );
 
 test.each([
-  ['savedWatches', 'userId', 'stranger'],
+  ['savedWatches', 'userId', 'otherUser'],
   ['savedWatches', 'title', 'x'.repeat(TITLE_LENGTH + 1)],
   ['savedWatches', 'priceAtSaveIls', LISTING_LIMITS.maxPriceIls + 1],
   ['savedWatches', 'savedAt', new Date(0)],
   ['savedWatches', 'lowestPriceIls', 50_000],
-  ['savedSearches', 'userId', 'stranger'],
+  ['savedSearches', 'userId', 'otherUser'],
   ['savedSearches', 'name', 'x'.repeat(SAVED_LIMITS.searchNameLength + 1)],
   ['savedSearches', 'query', 'x'.repeat(SEARCH_LIMITS.queryLength + 1)],
   ['savedSearches', 'createdAt', new Date(0)],
@@ -192,12 +192,12 @@ describe('updating a saved search', () => {
   test('the owner can change name and notify', () =>
     assertSucceeds(updateSearch(owner, { name: 'Renamed', notify: false })));
 
-  test('a stranger cannot change its name', () =>
-    assertFails(updateSearch(stranger, { name: 'Renamed' })));
+  test('another user cannot change its name', () =>
+    assertFails(updateSearch(otherUser, { name: 'Renamed' })));
 
   test.each([
     ['query', 'Daytona'],
-    ['userId', 'stranger'],
+    ['userId', 'otherUser'],
     ['lastNotifiedAt', new Date(0)],
     ['alertKeys', []],
   ])('the owner cannot change %s', (field, value) =>
@@ -218,7 +218,7 @@ describe('alerts', () => {
 
   test('only the recipient can read an alert', async () => {
     expect((await listOwnerDocuments(owner, 'alerts')).size).toBe(1);
-    for (const user of [stranger, null]) {
+    for (const user of [otherUser, null]) {
       await assertFails(getDoc(getRef(user, PATH)));
       await assertFails(listOwnerDocuments(user, 'alerts'));
     }

@@ -3,44 +3,56 @@ import { collection, doc, getDoc, getDocs, setDoc, updateDoc } from 'firebase/fi
 import { setUpIsolatedBackend } from '../support/setUpIsolatedBackend';
 
 const backend = setUpIsolatedBackend();
-let owner, stranger;
+let users;
 
 beforeEach(async () => {
-  [owner, stranger] = await Promise.all([backend.createUser(), backend.createUser()]);
+  const [owner, otherUser] = await Promise.all([backend.createUser(), backend.createUser()]);
+  users = { owner, otherUser, signedOut: null };
 });
 
-const getUserRef = (user, path = '') => doc(backend.getClient(user), `users/${owner.id}${path}`);
+const getClient = (actor) => backend.getClient(users[actor]);
+const getProfileRef = (actor) => doc(getClient(actor), 'users', users.owner.id);
+const getAccountRef = (actor) => doc(getProfileRef(actor), 'private/account');
+const updateSettings = (actor, changes) =>
+  updateDoc(doc(getProfileRef(actor), 'private/settings'), changes);
 
-test('anyone can get a profile, but nobody can list them', async () => {
-  for (const user of [owner, stranger, null]) {
-    await assertSucceeds(getDoc(getUserRef(user)));
-    await assertFails(getDocs(collection(backend.getClient(user), 'users')));
-  }
-});
+describe.each(['owner', 'otherUser', 'signedOut'])('%s', (actor) => {
+  test('can get the profile', () => assertSucceeds(getDoc(getProfileRef(actor))));
 
-test('no client can set a role or a suspension', async () => {
-  for (const user of [owner, stranger, null]) {
-    await assertFails(updateDoc(getUserRef(user), { role: 'moderator' }));
-    await assertFails(updateDoc(getUserRef(user), { suspended: true }));
-    await assertFails(updateDoc(getUserRef(user, '/private/settings'), { role: 'moderator' }));
-  }
-});
+  test('cannot list profiles', () => assertFails(getDocs(collection(getClient(actor), 'users'))));
 
-test('only its owner reads an email, and nobody writes one', async () => {
-  expect((await getDoc(getUserRef(owner, '/private/account'))).get('email')).toBe(owner.email);
-  await assertFails(getDoc(getUserRef(stranger, '/private/account')));
-  await assertFails(getDoc(getUserRef(null, '/private/account')));
-  await assertFails(setDoc(getUserRef(owner, '/private/account'), { email: 'other@mahog.test' }));
-});
-
-test('settings accept only valid values from their owner', async () => {
-  const updateSettings = (user, changes) =>
-    updateDoc(getUserRef(user, '/private/settings'), changes);
-  await assertSucceeds(
-    updateSettings(owner, { language: 'he', pushToken: 'token', 'notify.offers': false }),
+  test.each([{ role: 'moderator' }, { suspended: true }])('cannot write %j', (changes) =>
+    assertFails(updateDoc(getProfileRef(actor), changes)),
   );
-  await assertFails(updateSettings(stranger, { language: 'en' }));
-  await assertFails(updateSettings(owner, { language: 'fr' }));
-  await assertFails(updateSettings(owner, { 'notify.offers': 'no' }));
-  await assertFails(updateSettings(owner, { 'notify.other': true }));
+
+  test('cannot write a role to the settings', () =>
+    assertFails(updateSettings(actor, { role: 'moderator' })));
+});
+
+describe('the email', () => {
+  test('is readable by its owner', async () => {
+    expect((await getDoc(getAccountRef('owner'))).get('email')).toBe(users.owner.email);
+  });
+
+  test.each(['otherUser', 'signedOut'])('is not readable by %s', (actor) =>
+    assertFails(getDoc(getAccountRef(actor))),
+  );
+
+  test('is not writable by its owner', () =>
+    assertFails(setDoc(getAccountRef('owner'), { email: 'other@mahog.test' })));
+});
+
+describe('the settings', () => {
+  test('accept valid values from their owner', () =>
+    assertSucceeds(
+      updateSettings('owner', { language: 'he', pushToken: 'token', 'notify.offers': false }),
+    ));
+
+  test('reject a write by another user', () =>
+    assertFails(updateSettings('otherUser', { language: 'en' })));
+
+  test.each([{ language: 'fr' }, { 'notify.offers': 'no' }, { 'notify.other': true }])(
+    'reject %j',
+    (changes) => assertFails(updateSettings('owner', changes)),
+  );
 });
