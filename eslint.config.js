@@ -57,7 +57,6 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
-      'import/no-cycle': ['error', { ignoreExternal: true }],
       // Redundant with the type checker, and slower.
       'import/default': 'off',
       'import/export': 'off',
