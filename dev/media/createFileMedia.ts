@@ -1,8 +1,8 @@
-import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { ServerMediaStore } from '@/domain/media/MediaStore';
+import { computeSha256 } from '@/functions/src/core/computeSha256';
 import { type StackConfig, getServiceUrl } from '../stack/stackConfig';
 import { getStoredUrlPrefix, isMediaPath, parseMediaPath } from './mediaUrls';
 
@@ -11,7 +11,7 @@ export const getMediaDirectory = (stackConfig: StackConfig): string =>
 
 /** Marks `path` as removed. The name is a hash, so it keeps no user id after account deletion. */
 export const getTombstonePath = (stackConfig: StackConfig, path: string): string =>
-  join(stackConfig.dataDir, 'media-tombstones', createHash('sha256').update(path).digest('hex'));
+  join(stackConfig.dataDir, 'media-tombstones', computeSha256(path));
 
 const ignoreErrorCode = (code: string) => (error: NodeJS.ErrnoException) => {
   if (error.code !== code) throw error;

@@ -5,7 +5,7 @@ import { isOnSale } from '@/domain/listings/visibility';
 import type { Trigger } from '../core/area';
 import { readDocument } from '../core/documents';
 import type { Server } from '../core/server';
-import { getListingsCollection } from '../listings/collections';
+import { readListing } from '../listings/readListing';
 import { alertPriceDrops } from './alertPriceDrops';
 import { alertSearchMatches } from './alertSearchMatches';
 import { getCheckpointsCollection } from './collections';
@@ -55,7 +55,7 @@ export const alertListingChange: Trigger<Listing> = {
   when: (before, after) =>
     !after || !isDeepStrictEqual(pickFieldsIfOnSale(before), pickFieldsIfOnSale(after)),
   async run(server, { id }) {
-    const listing = await readDocument(getListingsCollection(server.db).doc(id));
+    const listing = await readListing(server.db, id);
     if (listing) await processListingChange(server, listing);
     else await deleteListingAlertState(server, id);
   },

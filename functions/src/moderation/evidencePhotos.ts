@@ -1,7 +1,7 @@
-import { createHash } from 'node:crypto';
 import type { ServerMediaStore } from '@/domain/media/MediaStore';
 import type { Evidence, Report } from '@/domain/moderation/types';
 import type { Job, Trigger } from '../core/area';
+import { computeSha256 } from '../core/computeSha256';
 import { readDocument } from '../core/documents';
 import { processDocuments } from '../core/processDocuments';
 import type { Server } from '../core/server';
@@ -14,7 +14,7 @@ async function copyPhoto(media: ServerMediaStore, reportId: string, url: string)
   const sourcePath = media.parsePath(url);
   if (!sourcePath) return url;
   // Hashing makes a repeated copy idempotent and keeps the uploader's id out of the URL.
-  const fileName = createHash('sha256').update(sourcePath).digest('hex');
+  const fileName = computeSha256(sourcePath);
   const copyPath = `${getEvidenceDirectory(reportId)}${fileName}.jpg`;
   const bytes = await media.read(sourcePath);
   if (bytes) await media.write(copyPath, bytes);

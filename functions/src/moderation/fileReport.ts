@@ -12,7 +12,7 @@ import { readDocument, readDocuments } from '../core/documents';
 import { reserveQuota } from '../core/quota';
 import { documentIdSchema, plainIdSchema } from '../core/schemas';
 import type { Server } from '../core/server';
-import { getListingsCollection } from '../listings/collections';
+import { readListing } from '../listings/readListing';
 import { buildReport } from './buildReport';
 import { getOpenReportsQuery, getReportsCollection } from './collections';
 import { copyEvidencePhotos } from './evidencePhotos';
@@ -21,7 +21,7 @@ import { freeTextSchema, targetSchema } from './schemas';
 
 /** A paused listing can be reported, so that pausing does not evade a report. */
 async function readPublishedListing({ db }: Server, listingId: string) {
-  const listing = await readDocument(getListingsCollection(db).doc(listingId));
+  const listing = await readListing(db, listingId);
   if (!listing?.publishedAt) throw new AppError('common.errors.notFound');
   return listing;
 }
@@ -85,10 +85,10 @@ export const fileReport: Callable<'fileReport'> = {
       if (existingReport?.reporterId === caller.id) return;
       if (existingReport) throw new AppError('common.errors.invalid', { field: 'id' });
       // The quota document also serializes concurrent reports of one reporter.
-      const spendQuota = await reserveQuota(server, tx, caller.id, REPORT_RATE_LIMIT);
+      const writeQuota = await reserveQuota(server, tx, caller.id, REPORT_RATE_LIMIT);
       const duplicates = await readDocuments(duplicatesQuery, tx);
       if (duplicates.length > 0) throw new AppError('moderation.errors.alreadyReported');
-      spendQuota();
+      writeQuota();
       tx.set(reportRef, report);
     });
     // The report is already stored, and `retryEvidenceCopies` repeats a failed copy.

@@ -3,7 +3,7 @@ import { buildTransitionUpdate } from '@/domain/offers/lifecycle';
 import { readDocument } from '../core/documents';
 import { processDocuments } from '../core/processDocuments';
 import type { Server } from '../core/server';
-import { getListingsCollection } from '../listings/collections';
+import { readListing } from '../listings/readListing';
 import { hasSale } from '../sales/hasSale';
 import { cancelDeal } from './cancelDeal';
 import { getOffersCollection } from './collections';
@@ -15,7 +15,7 @@ function closeOffer(server: Server, offerId: string, party: Party): Promise<void
     if (offer?.status === 'pending') {
       tx.update(ref, buildTransitionUpdate(offer.madeBy === party ? 'withdraw' : 'decline', party));
     } else if (offer?.status === 'accepted' && !(await hasSale(server.db, tx, offer.listingId))) {
-      const listing = await readDocument(getListingsCollection(server.db).doc(offer.listingId), tx);
+      const listing = await readListing(server.db, offer.listingId, tx);
       cancelDeal(server, tx, { offer, listing, party });
     }
   });

@@ -1,7 +1,7 @@
-import { createHash } from 'node:crypto';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import type { Listing } from '@/domain/listings/types';
 import { createPairId } from '@/domain/storage/ids';
+import { computeSha256 } from '../core/computeSha256';
 import { getCollection, readDocuments } from '../core/documents';
 import { isSamePhoto, lookupKeys } from './fingerprint';
 import type { FingerprintedPhoto } from './inspectPhotos';
@@ -20,7 +20,7 @@ export const getFingerprintsCollection = (db: Firestore) =>
   getCollection<StoredFingerprint>(db, 'photoFingerprints');
 
 export function getFingerprintRef(db: Firestore, listingId: string, photoUrl: string) {
-  const urlHash = createHash('sha256').update(photoUrl).digest('hex');
+  const urlHash = computeSha256(photoUrl);
   return getFingerprintsCollection(db).doc(createPairId(listingId, urlHash));
 }
 

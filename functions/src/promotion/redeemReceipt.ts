@@ -1,10 +1,10 @@
-import { createHash } from 'node:crypto';
 import { z } from 'zod';
 import { AppError } from '@/domain/errors/AppError';
 import { MAX_RECEIPT_ID_LENGTH, RECEIPT_CHECK_RATE_LIMIT } from '@/domain/promotion/limits';
 import { assertPromotable, planPromotion } from '@/domain/promotion/planPromotion';
 import { type Grant, PAID_TIERS, type Promotion } from '@/domain/promotion/types';
 import type { Callable } from '../core/area';
+import { computeSha256 } from '../core/computeSha256';
 import { readDocument } from '../core/documents';
 import { spendQuota } from '../core/quota';
 import { documentIdSchema } from '../core/schemas';
@@ -13,7 +13,7 @@ import { writeListing } from '../listings/writeListing';
 import { getPromotionsCollection } from './collections';
 
 /** A store's `receiptId` can contain characters that a document id cannot. */
-const getPromotionId = (receiptId: string) => createHash('sha256').update(receiptId).digest('hex');
+const getPromotionId = (receiptId: string) => computeSha256(receiptId);
 
 const toGrant = ({ listingId, tier, expiresAt }: Promotion): Grant => ({
   listingId,

@@ -1,7 +1,7 @@
-import { createHash } from 'node:crypto';
 import { z } from 'zod';
 import { LANGUAGES } from '@/domain/language/languages';
 import type { Page } from '../core/area';
+import { computeSha256 } from '../core/computeSha256';
 import { documentIdSchema } from '../core/schemas';
 import type { Server } from '../core/server';
 import { PAGE_SCRIPT, PAGE_STYLE } from './pageAssets';
@@ -15,8 +15,7 @@ const querySchema = z.object({
   lang: z.enum(LANGUAGES).catch('he'),
 });
 
-const hashSource = (source: string) =>
-  `'sha256-${createHash('sha256').update(source).digest('base64')}'`;
+const hashSource = (source: string) => `'sha256-${computeSha256(source, 'base64')}'`;
 
 const buildContentSecurityPolicy = (photoUrl?: string) =>
   [
