@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/metrics';
 import { searchStock } from '@/domain/dealer/searchStock';
@@ -34,8 +34,7 @@ export function MyListingsPage({ items, loadOlder, tab }: MyListings & { tab: Li
   const now = useNow(MINUTE);
   const selection = useSelection(tab);
   const interestById = useListingInterest(items);
-  const [searchText, setSearchText] = useState('');
-  const query = useDeferredValue(searchText);
+  const [query, setQuery] = useState('');
   const matches = useMemo(() => searchStock(items, query), [items, query]);
 
   const visibleItems = filterByTab(matches, tab);
@@ -56,7 +55,7 @@ export function MyListingsPage({ items, loadOlder, tab }: MyListings & { tab: Li
     )
   );
   const emptyState =
-    query === '' ? <EmptyTab tab={tab} /> : <NoStockMatches onClear={() => setSearchText('')} />;
+    query === '' ? <EmptyTab tab={tab} /> : <NoStockMatches onClear={() => setQuery('')} />;
 
   const renderItem = ({ item }: { item: OwnedListing }) => (
     <View style={styles.item}>
@@ -84,8 +83,8 @@ export function MyListingsPage({ items, loadOlder, tab }: MyListings & { tab: Li
           <FilterField
             label={t('dealer.search')}
             placeholder={t('dealer.searchPlaceholder')}
-            value={searchText}
-            onChangeText={setSearchText}
+            value={query}
+            onChangeText={setQuery}
             style={styles.search}
           />
         )}

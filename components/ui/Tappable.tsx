@@ -17,12 +17,12 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'children'
 
 /** `Pressable` with pressed and disabled styles. */
 export function Tappable({ label, onPress, style, role = 'button', ...props }: TappableProps) {
-  // On web, `Pressable` handles the space key only for the button role.
+  // On web, `Pressable` ignores Enter for the link role, and Space for every role but button.
+  const unhandledKey = role === 'link' ? 'Enter' : ' ';
   const keys = role !== 'button' &&
-    role !== 'link' &&
     !props.disabled && {
       onKeyDown(event: { nativeEvent: { key: string }; preventDefault(): void }) {
-        if (event.nativeEvent.key !== ' ') return;
+        if (event.nativeEvent.key !== unhandledKey) return;
         event.preventDefault();
         onPress();
       },
