@@ -6,7 +6,7 @@ import { createThemedStyles } from '@/hooks/theme/useColors';
 import { useLayout } from '@/hooks/theme/useLayout';
 import { DirectionView } from '../ui/DirectionView';
 import { Photo } from '../ui/Photo';
-import { Row, Stack } from '../ui/Stack';
+import { Stack } from '../ui/Stack';
 import { Tappable } from '../ui/Tappable';
 import { PhotoViewer } from './PhotoViewer';
 
@@ -62,7 +62,7 @@ export function Gallery({ photoUrls, thumbUrl, width, height }: Props) {
         )}
       </DirectionView>
       {wide && hasMultiplePhotos && (
-        <Row wrap>
+        <DirectionView leftToRight style={styles.thumbnails}>
           {photoUrls.map((url, index) => (
             <Tappable
               key={url}
@@ -73,7 +73,7 @@ export function Gallery({ photoUrls, thumbUrl, width, height }: Props) {
               <Photo url={url} alt="" style={styles.small} />
             </Tappable>
           ))}
-        </Row>
+        </DirectionView>
       )}
       {viewerIndex !== null && (
         <PhotoViewer
@@ -90,6 +90,7 @@ const useStyles = createThemedStyles((colors) => ({
   rounded: { overflow: 'hidden', borderRadius: radius.sheet },
   placeholder: { position: 'absolute', inset: 0 },
   transparent: { backgroundColor: 'transparent' },
+  thumbnails: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   dots: {
     position: 'absolute',
     bottom: space.ms,

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '@/constants/metrics';
@@ -5,8 +6,6 @@ import { listingTitle } from '@/domain/listings/title';
 import { isOnSale, isPublic } from '@/domain/listings/visibility';
 import { formatShekels } from '@/domain/money/formatShekels';
 import type { ListingDetail } from '@/hooks/detail/useListingDetail';
-import { useT } from '@/hooks/language/useLanguage';
-import { goBack } from '@/hooks/shell/navigation';
 import { usePageTitle } from '@/hooks/shell/usePageTitle';
 import { useLayout } from '@/hooks/theme/useLayout';
 import { ContactActions } from '../chat/ContactActions';
@@ -17,48 +16,42 @@ import { OwnerStatus } from '../listings/OwnerStatus';
 import { PriceInsights } from '../pricing/PriceInsights';
 import { SaveHeart } from '../saved/SaveHeart';
 import { ShareButton } from '../sharing/ShareButton';
-import { IconButton } from '../ui/IconButton';
 import { Row, Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Facts } from './Facts';
 import { Gallery } from './Gallery';
 import { Headline } from './Headline';
+import { LISTING_CONTROLS_HEIGHT, ListingControls } from './ListingControls';
 import { SellerSection } from './SellerSection';
 
 const GALLERY_WIDTH_RATIO = 0.57;
+const MAX_GALLERY_HEIGHT_RATIO = 0.68;
 
 export function ListingPage({ summary, fullListing, isOwner }: ListingDetail) {
-  const t = useT();
   const { wide, width, height, contentWidth } = useLayout();
   const { top } = useSafeAreaInsets();
-  usePageTitle(listingTitle(summary));
+  const [isPastGallery, setIsPastGallery] = useState(false);
+  const title = listingTitle(summary);
+  usePageTitle(title);
 
   const listing = fullListing.data ?? null;
   const canBuy = !isOwner && (!listing || isOnSale(listing));
   const galleryWidth = wide ? Math.round((contentWidth - space.xl) * GALLERY_WIDTH_RATIO) : width;
+  const galleryHeight = Math.min(galleryWidth, height * MAX_GALLERY_HEIGHT_RATIO);
 
   const gallery = (
     <Gallery
       photoUrls={listing?.photoUrls ?? []}
       thumbUrl={summary.thumbUrl}
       width={galleryWidth}
-      height={Math.min(galleryWidth, height * 0.68)}
+      height={galleryHeight}
     />
   );
   const controls = (
-    <Row justify="space-between" style={[styles.controls, { top: top + space.ms }]}>
-      <IconButton
-        icon="chevron-back"
-        color="onInk"
-        fill="scrim"
-        label={t('common.back')}
-        onPress={goBack}
-      />
-      <Row gap="xs">
-        {(!listing || isPublic(listing)) && <ShareButton listing={summary} />}
-        {canBuy && <SaveHeart listing={summary} isLarge />}
-      </Row>
-    </Row>
+    <ListingControls title={isPastGallery && !wide ? title : null}>
+      {(!listing || isPublic(listing)) && <ShareButton listing={summary} />}
+      {canBuy && <SaveHeart listing={summary} isLarge />}
+    </ListingControls>
   );
   const headline = (
     <>
@@ -97,7 +90,14 @@ export function ListingPage({ summary, fullListing, isOwner }: ListingDetail) {
   return (
     <Stack testID="listing-detail" gap="none" fill>
       {controls}
-      <ScrollView keyboardShouldPersistTaps="handled" style={{ marginTop: top }}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={50}
+        onScroll={({ nativeEvent }) =>
+          setIsPastGallery(nativeEvent.contentOffset.y > galleryHeight - LISTING_CONTROLS_HEIGHT)
+        }
+        style={{ marginTop: top }}
+      >
         {gallery}
         <Column gap="lg" style={styles.stacked}>
           {headline}
@@ -123,13 +123,6 @@ export function ListingPage({ summary, fullListing, isOwner }: ListingDetail) {
 const MIN_WIDTH_FOR_PRICE = 350;
 
 const styles = StyleSheet.create({
-  controls: {
-    position: 'absolute',
-    zIndex: 1,
-    start: space.ms,
-    end: space.ms,
-    pointerEvents: 'box-none',
-  },
   sideBySide: { flexDirection: 'row', alignItems: 'flex-start', paddingVertical: space.xl },
   stacked: { paddingVertical: space.lg },
 });

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+import { space } from '@/constants/metrics';
 import { useT } from '@/hooks/language/useLanguage';
 import { useDecisionForm } from '@/hooks/moderation/useDecisionForm';
 import { useIsModerator } from '@/hooks/moderation/useIsModerator';
@@ -22,8 +24,13 @@ export function VoidSaleButton({ saleId }: { saleId: string }) {
             reportIds: [],
           })
         }
+        style={styles.button}
       />
       <DecisionSheet form={form} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { alignSelf: 'flex-end', marginVertical: -space.ms, marginEnd: -space.sm },
+});

@@ -3,7 +3,7 @@ import { radius, space, TOUCH_TARGET } from '@/constants/metrics';
 import type { DraftPhoto } from '@/domain/sell/listingForm';
 import { useT } from '@/hooks/language/useLanguage';
 import type { UploadState } from '@/hooks/photos/usePhotoUploads';
-import { createThemedStyles, useColors } from '@/hooks/theme/useColors';
+import { createThemedStyles } from '@/hooks/theme/useColors';
 import { DirectionView } from '../ui/DirectionView';
 import { Icon } from '../ui/Icon';
 import { Pill } from '../ui/Pill';
@@ -56,7 +56,6 @@ export function PhotoTile({
 }: Props) {
   const t = useT();
   const styles = useStyles();
-  const colors = useColors();
   const position = { number: index + 1, total: photoCount };
   const hasFailed = upload.status === 'failed';
   return (
@@ -82,7 +81,7 @@ export function PhotoTile({
       )}
       {index === 0 && !hasFailed && (
         <View style={styles.cover}>
-          <Pill label={t('sell.photos.cover')} fill={colors.onInk} />
+          <Pill label={t('sell.photos.cover')} />
         </View>
       )}
       <Tappable label={t('sell.photos.remove', position)} onPress={onRemove} style={styles.remove}>

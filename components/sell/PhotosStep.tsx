@@ -12,10 +12,10 @@ import { PhotoSheet } from '../photos/PhotoSheet';
 import { PhotoTile } from '../photos/PhotoTile';
 import { Button } from '../ui/Button';
 import { Notice, ErrorNotice } from '../ui/Notice';
+import { Panel } from '../ui/Panel';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { FieldAnchor } from './StepScrollView';
-import { StepPanel } from './StepPanel';
 
 export function PhotosStep({
   wizard: { editor, photoImport, uploads, steps },
@@ -52,7 +52,7 @@ export function PhotosStep({
         </FieldAnchor>
       )}
       {report}
-      <StepPanel>
+      <Panel>
         <Text variant="label" aria-live="polite">
           {t('sell.photos.count', { number: photos.length, max: LISTING_LIMITS.maxPhotos })}
         </Text>
@@ -108,7 +108,7 @@ export function PhotosStep({
             style={styles.source}
           />
         </Row>
-      </StepPanel>
+      </Panel>
       <Notice icon="shield-checkmark-outline" message={t('sell.photos.privacy')} />
       {selectedPhoto && (
         <PhotoSheet

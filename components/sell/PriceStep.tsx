@@ -10,11 +10,11 @@ import type { WizardState } from '@/hooks/sell/useWizard';
 import { FairPrice } from '../pricing/FairPrice';
 import { Field } from '../ui/Field';
 import type { InputHandle } from '../ui/Input';
+import { Panel } from '../ui/Panel';
 import { PriceField } from '../ui/PriceField';
 import { Select } from '../ui/Select';
 import { Text } from '../ui/Text';
 import { ContactWarning } from './ContactWarning';
-import { StepPanel } from './StepPanel';
 import { FieldAnchor } from './StepScrollView';
 
 export function PriceStep({ wizard }: { wizard: WizardState }) {
@@ -32,7 +32,7 @@ export function PriceStep({ wizard }: { wizard: WizardState }) {
 
   return (
     <>
-      <StepPanel>
+      <Panel>
         <FieldAnchor field="price">
           <PriceField
             {...getFieldProps('price')}
@@ -41,9 +41,9 @@ export function PriceStep({ wizard }: { wizard: WizardState }) {
             onSubmitEditing={() => descriptionRef.current?.focus()}
           />
         </FieldAnchor>
-      </StepPanel>
+      </Panel>
       {watch && <FairPrice watch={{ ...watch, id: listingId }} priceIls={parsePrice(form.price)} />}
-      <StepPanel>
+      <Panel>
         <FieldAnchor field="city">
           <Select
             {...city}
@@ -77,7 +77,7 @@ export function PriceStep({ wizard }: { wizard: WizardState }) {
             returnKeyType="done"
           />
         </FieldAnchor>
-      </StepPanel>
+      </Panel>
     </>
   );
 }

@@ -13,10 +13,10 @@ import type { WizardState } from '@/hooks/sell/useWizard';
 import { Facts } from '../detail/Facts';
 import { DraftImage } from '../photos/DraftImage';
 import { Button } from '../ui/Button';
+import { Panel } from '../ui/Panel';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { ContactWarning } from './ContactWarning';
-import { StepPanel } from './StepPanel';
 
 interface SectionProps {
   step: WizardStep;
@@ -28,7 +28,7 @@ function ReviewSection({ step, onEdit, children }: SectionProps) {
   const t = useT();
   const name = t(`sell.steps.${step}.name`);
   return (
-    <StepPanel>
+    <Panel>
       <Row justify="space-between" style={styles.sectionHeader}>
         <Text variant="eyebrow" color="secondary">
           {name}
@@ -41,7 +41,7 @@ function ReviewSection({ step, onEdit, children }: SectionProps) {
         />
       </Row>
       {children}
-    </StepPanel>
+    </Panel>
   );
 }
 

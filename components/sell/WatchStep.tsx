@@ -11,12 +11,12 @@ import { FieldLayout } from '../ui/FieldLayout';
 import type { InputHandle } from '../ui/Input';
 import { Notice } from '../ui/Notice';
 import { Divider } from '../ui/Panel';
+import { Panel } from '../ui/Panel';
 import { Row, Stack } from '../ui/Stack';
 import { Toggle } from '../ui/Toggle';
 import { BrandField } from './BrandField';
 import { ContactWarning } from './ContactWarning';
 import { ModelField } from './ModelField';
-import { StepPanel } from './StepPanel';
 import { FieldAnchor } from './StepScrollView';
 
 export function WatchStep({
@@ -35,7 +35,7 @@ export function WatchStep({
 
   return (
     <>
-      <StepPanel>
+      <Panel>
         {isModelLocked ? (
           <Notice
             icon="lock-closed-outline"
@@ -73,8 +73,8 @@ export function WatchStep({
             returnKeyType="done"
           />
         </FieldAnchor>
-      </StepPanel>
-      <StepPanel>
+      </Panel>
+      <Panel>
         <FieldAnchor field="condition">
           <FieldLayout
             label={t('sell.fields.condition')}
@@ -111,7 +111,7 @@ export function WatchStep({
             onChange={(papers) => updateForm({ papers })}
           />
         </Stack>
-      </StepPanel>
+      </Panel>
     </>
   );
 }
