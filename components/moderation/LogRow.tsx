@@ -37,6 +37,11 @@ export function LogRow({ entry, currentCaseId, onReverse }: Props) {
           {format.dateAndTime(entry.createdAt)}
         </Text>
       </Row>
+      {entry.listingTitle !== undefined && (
+        <Text variant="strong" color="secondary" direction="auto">
+          {entry.listingTitle}
+        </Text>
+      )}
       {entry.reversedAt && <Pill icon="arrow-undo" label={t('moderation.log.reversed')} />}
       {hasNoEffect(entry) && <Pill label={t('moderation.log.unchanged')} />}
       <Text selectable direction="auto">

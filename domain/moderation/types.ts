@@ -82,6 +82,8 @@ export interface LogEntry extends CaseFields {
   moderatorId: string;
   action: ModerationAction;
   reason: string;
+  /** Set by `removeListing` and `restoreListing`, since moderators cannot read a removed listing. */
+  listingTitle?: string;
   reportIds: string[];
   createdAt: Date;
   reversedAt: Date | null;

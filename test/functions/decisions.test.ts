@@ -82,6 +82,11 @@ describe('decideCase', () => {
     expect(await readListingStatus()).toBe('removed');
   });
 
+  test('logs the title of a removed listing', async () => {
+    await decideCase(backend, moderator, 'removeListing', target);
+    expect(await readLog()).toMatchObject([{ listingTitle: 'Rolex Submariner' }]);
+  });
+
   test('rejects a second removal that resolves no report', async () => {
     await removeListing();
     await expect(decideCase(backend, otherModerator, 'removeListing', target)).rejects.toThrow(

@@ -1,11 +1,13 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { AppError } from '@/domain/errors/AppError';
 import { cleanParagraphs } from '@/domain/language/cleanText';
+import { listingTitle } from '@/domain/listings/title';
 import type { DecisionResult } from '@/domain/moderation/api';
 import type { CaseFields, LogEntry, Report } from '@/domain/moderation/types';
 import { findDecisionReasonError } from '@/domain/moderation/validation';
 import { type DeferredWrite, readDocument } from '../core/documents';
 import type { Server } from '../core/server';
+import { getListingsCollection } from '../listings/collections';
 import { getModerationLogCollection } from './collections';
 import { completeDecision } from './completeDecision';
 import { prepareTargetChange } from './prepareTargetChange';
@@ -15,6 +17,16 @@ export interface PreparedDecision {
   reports: Report[];
   /** Resolves `reports` or marks a log entry as reversed. Null if there is neither. */
   writeResolution: DeferredWrite | null;
+}
+
+async function readListingTitle(
+  { db }: Server,
+  tx: Transaction,
+  { action, targetId }: PreparedDecision['fields'],
+): Promise<string | null> {
+  if (action !== 'removeListing' && action !== 'restoreListing') return null;
+  const listing = await readDocument(getListingsCollection(db).doc(targetId), tx);
+  return listing && listingTitle(listing);
 }
 
 /**
@@ -40,9 +52,11 @@ export async function runDecision(
     const decision = { ...request, ...fields, reason: cleanParagraphs(request.reason) };
     const writeTarget = await prepareTargetChange(server, tx, decision, reports);
     if (!writeTarget && !writeResolution) throw new AppError('moderation.errors.nothingToChange');
+    const title = await readListingTitle(server, tx, fields);
 
     const newEntry: LogEntry = {
       ...decision,
+      ...(title !== null && { listingTitle: title }),
       reportIds: reports.map(({ id }) => id),
       createdAt: server.now(),
       reversedAt: null,
