@@ -157,24 +157,35 @@ test('running a saved search and saving it again reports the duplicate', async (
   await expect(page.getByRole('dialog')).toContainText(/You already saved this search as .*Divers/);
 });
 
-test('a saved search can be muted, renamed and deleted', async ({ backend, openPage }) => {
-  const { id } = await addSavedSearch(backend.server, buyer.id, {
-    name: 'Divers',
-    query: listing.reference,
+test.describe('a saved search', () => {
+  let page, search;
+
+  const readSearch = (backend) => backend.readDocument(`savedSearches/${search.id}`);
+
+  test.beforeEach(async ({ backend, openPage }) => {
+    search = await addSavedSearch(backend.server, buyer.id, {
+      name: 'Divers',
+      query: listing.reference,
+    });
+    page = await openPage(buyer, '/saved');
+    await page.getByRole('tab', { name: /Searches/ }).click();
   });
-  const readSearch = () => backend.readDocument(`savedSearches/${id}`);
-  const page = await openPage(buyer, '/saved');
-  await page.getByRole('tab', { name: /Searches/ }).click();
 
-  await page.getByRole('switch', { name: 'Notify me of new matches' }).click();
-  await expect.poll(readSearch).toMatchObject({ notify: false });
+  test('can be muted', async ({ backend }) => {
+    await page.getByRole('switch', { name: 'Notify me of new matches' }).click();
+    await expect.poll(() => readSearch(backend)).toMatchObject({ notify: false });
+  });
 
-  await page.getByRole('button', { name: 'Rename Divers' }).click();
-  await page.getByRole('textbox', { name: 'Name' }).fill('  Steel  divers ');
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
-  await expect.poll(readSearch).toMatchObject({ name: 'Steel divers' });
+  test('can be renamed', async ({ backend }) => {
+    await page.getByRole('button', { name: 'Rename Divers' }).click();
+    await page.getByRole('textbox', { name: 'Name' }).fill('  Steel  divers ');
+    await page.getByRole('button', { name: 'Save', exact: true }).click();
+    await expect.poll(() => readSearch(backend)).toMatchObject({ name: 'Steel divers' });
+  });
 
-  await page.getByRole('button', { name: 'Delete Steel divers' }).click();
-  await page.getByRole('button', { name: 'Delete', exact: true }).click();
-  await expect.poll(readSearch).toBeNull();
+  test('can be deleted', async ({ backend }) => {
+    await page.getByRole('button', { name: 'Delete Divers' }).click();
+    await page.getByRole('button', { name: 'Delete', exact: true }).click();
+    await expect.poll(() => readSearch(backend)).toBeNull();
+  });
 });
