@@ -3,6 +3,7 @@ import { generateId } from '@/dev/seed/generateId';
 import { PHOTO_LIMITS } from '@/domain/media/limits';
 import type { MediaStore, ServerMediaStore } from '@/domain/media/MediaStore';
 import { getPhotoPath, getThumbnailPath, getUserDirectory } from '@/domain/media/paths';
+import { getEvidenceDirectory } from '@/functions/src/moderation/evidencePhotos';
 
 interface MediaStoreFixture {
   server: ServerMediaStore;
@@ -14,6 +15,8 @@ interface MediaStoreFixture {
 
 const ORIGINAL_BYTES = Buffer.from('original');
 const REPLACEMENT_BYTES = Buffer.from('replacement');
+
+const generateEvidencePath = () => `${getEvidenceDirectory(generateId())}${generateId()}.jpg`;
 
 /** Registers the tests that every pair of `MediaStore` and `ServerMediaStore` must pass. */
 export function describeMediaStoreContract(name: string, getFixture: () => MediaStoreFixture) {
@@ -107,6 +110,16 @@ export function describeMediaStoreContract(name: string, getFixture: () => Media
     test('a client cannot write a thumbnail', async () => {
       const thumbnailPath = getThumbnailPath(ownerId, generateId());
       await expect(putBytes(owner, ORIGINAL_BYTES, thumbnailPath)).rejects.toThrow();
+    });
+
+    test('a client cannot write evidence', async () => {
+      await expect(putBytes(owner, ORIGINAL_BYTES, generateEvidencePath())).rejects.toThrow();
+    });
+
+    test('a client cannot remove evidence', async () => {
+      const evidencePath = generateEvidencePath();
+      await fixture.server.write(evidencePath, ORIGINAL_BYTES);
+      await expect(owner.remove(fixture.server.getUrl(evidencePath))).rejects.toThrow();
     });
 
     test('a file of maxBytes is accepted', async () => {
