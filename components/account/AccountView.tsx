@@ -34,7 +34,7 @@ function ProfileSection({ user }: { user: SignedInUser }) {
           </Stack>
         </Row>
         {!user.emailConfirmed && (
-          <Notice tone="accent" icon="mail-outline" message={t('account.unconfirmed')}>
+          <Notice icon="mail-outline" message={t('account.unconfirmed')}>
             <Row>
               <Button
                 variant="outlined"

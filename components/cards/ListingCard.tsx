@@ -95,7 +95,7 @@ const useStyles = createThemedStyles((colors) => ({
   picture: { overflow: 'hidden', borderRadius: radius.tile },
   largePicture: { borderRadius: radius.sheet },
   photo: { aspectRatio: 1 },
-  badge: { position: 'absolute', top: space.sm, start: space.sm },
+  badge: { position: 'absolute', bottom: space.sm, start: space.sm },
   heart: { position: 'absolute', top: 2, end: 2 },
   framedHeart: { top: FRAME_PADDING - 2, end: FRAME_PADDING - 2 },
   // Reserves two title lines so that all cards have equal height.

@@ -24,7 +24,7 @@ export function ContactActions({ listing }: { listing: ListingSummary }) {
     });
 
   return (
-    <Row>
+    <Row align="stretch">
       <Button
         bar
         icon="chatbubble-outline"

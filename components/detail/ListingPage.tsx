@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '@/constants/metrics';
 import { listingTitle } from '@/domain/listings/title';
@@ -29,6 +29,7 @@ const MAX_GALLERY_HEIGHT_RATIO = 0.68;
 
 export function ListingPage({ summary, fullListing, isOwner }: ListingDetail) {
   const { wide, width, height, contentWidth } = useLayout();
+  const { fontScale } = useWindowDimensions();
   const { top } = useSafeAreaInsets();
   const [isPastGallery, setIsPastGallery] = useState(false);
   const title = listingTitle(summary);
@@ -109,7 +110,7 @@ export function ListingPage({ summary, fullListing, isOwner }: ListingDetail) {
       {actions && (
         <ActionBar>
           <Row gap="ms">
-            {!isOwner && width > MIN_WIDTH_FOR_PRICE && (
+            {!isOwner && width > MIN_WIDTH_FOR_PRICE * fontScale && (
               <Text variant="lead">{formatShekels(summary.priceIls)}</Text>
             )}
             <Stack fill>{actions}</Stack>

@@ -25,7 +25,13 @@ export function Hero() {
   return (
     <View style={{ paddingTop: wide ? space.xxl : top + CAPSULE_BOTTOM + space.xl }}>
       <View style={styles.picture}>
-        <LiveDial size={dial.size} style={{ position: 'absolute', top: dial.top, end: dial.end }} />
+        <LiveDial
+          size={dial.size}
+          style={[
+            { position: 'absolute', top: dial.top, end: dial.end },
+            !wide && styles.dimmedDial,
+          ]}
+        />
         <LinearGradient
           colors={[colors.clearInk, wide ? colors.clearInk : colors.scrim, colors.ink]}
           locations={[0.1, 0.5, wide ? 1 : 0.82]}
@@ -61,6 +67,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomEndRadius: radius.hero,
     backgroundColor: colors.ink,
   },
+  // On a phone the hands pass behind the headline.
+  dimmedDial: { opacity: 0.7 },
   content: { maxWidth: maxWidth.form, paddingBottom: space.md },
   wideContent: { paddingBottom: space.xl },
   narrowText: { maxWidth: 230, marginBottom: space.sm },

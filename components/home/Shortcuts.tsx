@@ -61,8 +61,8 @@ export function Shortcuts() {
 const useStyles = createThemedStyles((colors) => ({
   shortcut: { flex: 1, alignItems: 'center', gap: 6 },
   tile: {
-    width: 54,
-    height: 54,
+    width: 50,
+    height: 50,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.panel,

@@ -32,5 +32,5 @@ export function VoidSaleButton({ saleId }: { saleId: string }) {
 }
 
 const styles = StyleSheet.create({
-  button: { alignSelf: 'flex-end', marginVertical: -space.ms, marginEnd: -space.sm },
+  button: { alignSelf: 'flex-end', marginTop: -space.lg, marginEnd: -space.sm },
 });

@@ -31,5 +31,5 @@ export const useSearchFieldStyles = createThemedStyles((colors) => ({
     borderColor: colors.outline,
     backgroundColor: colors.panel,
   },
-  input: { paddingHorizontal: space.sm },
+  input: { paddingHorizontal: 6 },
 }));

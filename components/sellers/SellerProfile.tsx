@@ -37,11 +37,16 @@ export function SellerProfile({ seller, activeCount, saleCount }: Props) {
   const language = useLanguage();
   const { wide } = useLayout();
   return (
-    <Panel padding="lg" testID="seller-profile" style={wide && styles.widePanel}>
+    <Panel padding={wide ? 'lg' : 'md'} testID="seller-profile" style={wide && styles.widePanel}>
       <Row gap="md" fill={wide}>
-        <Avatar name={seller.displayName} size={64} />
+        <Avatar name={seller.displayName} size={60} />
         <Stack gap="xs" fill>
-          <Text role="heading" aria-level={2} variant="subtitle" direction="auto">
+          <Text
+            role="heading"
+            aria-level={2}
+            variant={wide ? 'subtitle' : 'heading'}
+            direction="auto"
+          >
             {seller.displayName}
           </Text>
           {seller.city ? <Text variant="label">{cityName(seller.city, language)}</Text> : null}
