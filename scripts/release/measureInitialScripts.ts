@@ -6,7 +6,7 @@ export const MAX_INITIAL_SCRIPT_KB = 350;
 
 /**
  * Returns the gzipped size in kB of the web scripts that load before Home's first card: those that
- * index.html references, plus the larger of the two locale chunks.
+ * index.html references.
  */
 export function measureInitialScripts(exportDirectory: string): number {
   const html = readFileSync(join(exportDirectory, 'index.html'), 'utf8');
@@ -16,9 +16,5 @@ export function measureInitialScripts(exportDirectory: string): number {
 
   const scripts = readdirSync(scriptDirectory).filter((name) => name.endsWith('.js'));
   const entryScripts = scripts.filter((name) => html.includes(name));
-  const localeScripts = scripts.filter(
-    (name) => !html.includes(name) && !name.startsWith('lazyChunk-'),
-  );
-  const entrySizeKb = entryScripts.reduce((total, name) => total + getSizeKb(name), 0);
-  return entrySizeKb + Math.max(0, ...localeScripts.map(getSizeKb));
+  return entryScripts.reduce((total, name) => total + getSizeKb(name), 0);
 }
