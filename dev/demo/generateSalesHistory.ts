@@ -1,4 +1,4 @@
-import { groupByKey } from '@/domain/pricing/groupByKey';
+import { groupByKey } from '@/domain/lists/groupByKey';
 import { after, DAY } from '@/domain/time/durations';
 import { israelMonth } from '@/domain/time/israel';
 import { modelKey } from '@/domain/watches/modelKey';

@@ -1,7 +1,7 @@
+import { groupByKey } from '../lists/groupByKey';
 import type { Sale } from '../sales/types';
 import { DAY } from '../time/durations';
 import { israelDay, israelMonth } from '../time/israel';
-import { groupByKey } from './groupByKey';
 import { INDEX_LIMITS } from './limits';
 import type { MonthlyAverage, Trend } from './types';
 import { sumOf } from './weighted';

@@ -1,6 +1,6 @@
+import { groupByKey } from '../lists/groupByKey';
 import { computeMeanPrice, hasEnoughSales } from './averages';
 import { referenceCode } from './compareReferences';
-import { groupByKey } from './groupByKey';
 import type { PublicSale } from './types';
 
 interface ReferenceAverage {
