@@ -8,7 +8,7 @@ export function createTranslate(language: Language, messages: Partial<Messages>)
     lng: language,
     resources: { [language]: { translation: messages } },
     initAsync: false,
-    // The result is plain text. Whoever puts it into HTML escapes it there.
+    // The result is plain text. A caller that inserts it into HTML must escape it.
     interpolation: { escapeValue: false },
   });
   return (key, values = {}) =>

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { type LayoutRectangle, ScrollView, View } from 'react-native';
+import { type LayoutRectangle, ScrollView } from 'react-native';
 import { space, TOUCH_TARGET } from '@/constants/metrics';
 import { useScrollIntoView } from '@/hooks/core/useScrollIntoView';
 import { createThemedStyles } from '@/hooks/theme/useColors';

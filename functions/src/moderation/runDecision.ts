@@ -7,7 +7,7 @@ import type { CaseFields, LogEntry, Report } from '@/domain/moderation/types';
 import { findDecisionReasonError } from '@/domain/moderation/validation';
 import { type DeferredWrite, readDocument } from '../core/documents';
 import type { Server } from '../core/server';
-import { getListingsCollection } from '../listings/collections';
+import { readListing } from '../listings/readListing';
 import { getModerationLogCollection } from './collections';
 import { completeDecision } from './completeDecision';
 import { prepareTargetChange } from './prepareTargetChange';
@@ -25,7 +25,7 @@ async function readListingTitle(
   { action, targetId }: PreparedDecision['fields'],
 ): Promise<string | null> {
   if (action !== 'removeListing' && action !== 'restoreListing') return null;
-  const listing = await readDocument(getListingsCollection(db).doc(targetId), tx);
+  const listing = await readListing(db, targetId, tx);
   return listing && listingTitle(listing);
 }
 
