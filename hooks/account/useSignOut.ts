@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { restorePushRegistration } from '../alerts/requestPushPermission';
+import { hasPushPermission, restorePushRegistration } from '../alerts/requestPushPermission';
 import { type LazyServices, loadLazyServices } from '../core/services';
 import { useOnline } from '../core/useOnline';
 import { translate } from '../language/useLanguage';
@@ -7,11 +7,15 @@ import { requestConfirmation } from '../shell/useConfirm';
 import { showError } from '../shell/useToast';
 import { useCurrentUserId } from './useSession';
 
-/** Resolves to whether the server has confirmed the removal. */
+/**
+ * Removes the push token if this device can have stored it. Resolves to whether the server has
+ * confirmed the update, and with it all earlier writes, so an empty update is sent too.
+ */
 async function removePushToken({ account }: LazyServices, userId: string): Promise<boolean> {
   if (!useOnline.getState()) return false;
   try {
-    await account.updateSettings(userId, { pushToken: null });
+    const changes = (await hasPushPermission()) ? { pushToken: null } : {};
+    await account.updateSettings(userId, changes);
     return true;
   } catch {
     return false;

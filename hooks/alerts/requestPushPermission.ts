@@ -5,11 +5,17 @@ import { getServices, loadLazyServices } from '../core/services';
 
 let hasRequestedSinceSignIn = false;
 
+/** Whether the latest registration on this device was granted. */
+export const hasPushPermission = async (): Promise<boolean> =>
+  (await getServices().storage.read(pushPermissionEntry)) === true;
+
 /** Stores the device's push token for the signed-in user. Resolves to whether there is one. */
 export async function registerPushToken(): Promise<boolean> {
   const { adapters, storage } = getServices();
   if (!adapters.push) return false;
   const pushToken = await adapters.push.register();
+  // Without an earlier grant on this device, a stored token belongs to another device.
+  if (pushToken === null && !(await hasPushPermission())) return false;
   await storage.writeCache(pushPermissionEntry, pushToken !== null);
   const { account } = await loadLazyServices();
   const { user } = useSession.getState();
@@ -30,7 +36,5 @@ export function requestPushPermission(): void {
 /** Registers at sign-in if permission was granted earlier, which shows no prompt. */
 export function restorePushRegistration(): void {
   hasRequestedSinceSignIn = false;
-  void getServices()
-    .storage.read(pushPermissionEntry)
-    .then((isGranted) => isGranted && requestPushPermission());
+  void hasPushPermission().then((isGranted) => isGranted && requestPushPermission());
 }
