@@ -2,6 +2,8 @@ import { addSavedSearch } from '@/dev/seed/addSaved';
 import { getUserDirectory } from '@/domain/media/paths';
 import { DAY } from '@/domain/time/durations';
 import { deleteListingData } from '@/functions/src/listings/deleteListing';
+import { requestAccountDeletion } from '@/functions/src/privacy/requestAccountDeletion';
+import { countDocumentReads } from '../support/countDocumentReads';
 import { duplicateAndReverse } from '../support/IsolatedBackend';
 import { SellerDriver } from '../support/SellerDriver';
 import { setUpIsolatedBackend } from '../support/setUpIsolatedBackend';
@@ -94,6 +96,15 @@ test("deletion keeps a photo that another listing's unchecked edit uses", async 
   await seller.editListing(otherListing.id, { photoUrls });
   await deleteListingData(backend.server, id);
   expect(await listFileUrls()).toContain(photoUrls[0]);
+});
+
+test("during an account deletion, a cleanup does not read the seller's other listings", async () => {
+  const listings = await Promise.all([1, 2, 3].map(() => backend.createListing(seller.account)));
+  await requestAccountDeletion(backend.server, seller.account.id);
+  const readCounts = [];
+  for (const { id } of listings)
+    readCounts.push(await countDocumentReads(() => deleteListingData(backend.server, id)));
+  expect(readCounts.at(0)).toBe(readCounts.at(-1));
 });
 
 describe('deleteUnusedPhotos', () => {

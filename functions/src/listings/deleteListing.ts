@@ -1,5 +1,6 @@
 import type { Query, Transaction } from 'firebase-admin/firestore';
 import type { OwnedListing } from '@/domain/listings/review';
+import { getDeletionsCollection } from '../account/collections';
 import { deleteListingAlertState } from '../alerts/processListingChange';
 import type { Job, Trigger } from '../core/area';
 import { readDocument } from '../core/documents';
@@ -48,7 +49,11 @@ async function finishCleanup(server: Server, listingId: string): Promise<void> {
   await deleteDocuments(getPriceHistoryCollection(server.db).where('listingId', '==', listingId));
   await deleteListingAlertState(server, listingId);
   await copyEvidenceAboutUser(server, cleanup.sellerId);
-  await deleteUnusedSellerPhotos(server, cleanup.sellerId, cleanup.photoUrls);
+  // An account deletion removes all of the seller's files, without reading the other listings.
+  const accountDeletion = await readDocument(
+    getDeletionsCollection(server.db).doc(cleanup.sellerId),
+  );
+  if (!accountDeletion) await deleteUnusedSellerPhotos(server, cleanup.sellerId, cleanup.photoUrls);
   await ref.update({ pendingCleanup: null });
 }
 

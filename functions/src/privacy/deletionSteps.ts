@@ -13,7 +13,7 @@ import { getOffersCollection } from '../offers/collections';
 import { getPromotionsCollection } from '../promotion/collections';
 import { deleteQueryResults } from './deleteQueryResults';
 
-/** Defers the cleanups to `cleanUpListings`, because each one reads all remaining listings. */
+/** Defers the cleanups to `cleanUpListings`, so that all listings go off sale first. */
 export function deleteListings(server: Server, userId: string): Promise<void> {
   const query = getListingsCollection(server.db).where('sellerId', '==', userId);
   return processDocumentsConcurrently(query, ({ id }) =>
