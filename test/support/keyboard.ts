@@ -14,7 +14,7 @@ const readFocusIndicator = (target: Locator) =>
   }));
 
 /** Presses Tab until `target`, which must not have focus yet, has it and shows it. */
-export async function tabToControl(target: Locator): Promise<void> {
+async function tabToControl(target: Locator): Promise<void> {
   const unfocusedIndicator = await readFocusIndicator(target);
   for (let pressCount = 0; pressCount < MAX_TAB_PRESS_COUNT; pressCount++) {
     await target.page().keyboard.press('Tab');
