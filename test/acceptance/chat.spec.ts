@@ -1,8 +1,9 @@
 import { addConversation } from '@/dev/seed/addConversation';
 import { addMessage } from '@/dev/seed/addMessage';
 import { expect, test } from '../support/browser';
-import { getButton, pressAndConfirm, submitOffer } from '../support/chatPage';
+import { pressAndConfirm, submitOffer } from '../support/chatPage';
 import { createChatFixture } from '../support/createChatFixture';
+import { getButton } from '../support/getButton';
 
 test('check 7: an offer of 50,000 on a 45,000 listing is blocked with an over-price error', async ({
   backend,

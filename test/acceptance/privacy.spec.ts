@@ -1,8 +1,8 @@
 import { addConversation } from '@/dev/seed/addConversation';
 import { addMessage } from '@/dev/seed/addMessage';
 import { expect, generateReference, test } from '../support/browser';
-import { getButton } from '../support/chatPage';
 import { confirmDeletion, submitPassword } from '../support/deletionPage';
+import { getButton } from '../support/getButton';
 
 test('check 12: a deleted user\'s messages show "Deleted user" and their listings are gone', async ({
   backend,

@@ -1,6 +1,7 @@
 import { expect, generateReference, test } from '../support/browser';
+import { getButton } from '../support/getButton';
 import { SellerDriver } from '../support/SellerDriver';
-import { getButton, getField } from '../support/wizard';
+import { getField } from '../support/wizard';
 
 /** Covers two chained triggers: the safety check and the alert. */
 const ALERT_TIMEOUT_MS = 60_000;

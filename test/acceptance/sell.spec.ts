@@ -1,11 +1,6 @@
 import { expect, generateReference, test } from '../support/browser';
-import {
-  chooseFiles,
-  fillDetails,
-  generatePhotoFiles,
-  getButton,
-  publishListing,
-} from '../support/wizard';
+import { getButton } from '../support/getButton';
+import { chooseFiles, fillDetails, generatePhotoFiles, publishListing } from '../support/wizard';
 
 test('check 2: picking 11 photos stops at 10 and shows the limit', async ({
   backend,

@@ -1,11 +1,12 @@
 import { PASSWORD } from '@/dev/demo/logins';
 import { generateId } from '@/dev/seed/generateId';
 import { expect, test } from '../support/browser';
+import { getButton } from '../support/getButton';
 import { signIn } from '../support/signIn';
 import { waitForEmailLink } from '../support/waitForEmailLink';
 
 const generateEmail = () => `${generateId().toLowerCase()}@mahog.test`;
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
+const pressButton = (page, name) => getButton(page, name).click();
 
 async function requestSignInLink(page, email) {
   await pressButton(page, 'Send me a sign-in link');

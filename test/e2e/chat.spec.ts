@@ -4,8 +4,9 @@ import { addOffer } from '@/dev/seed/addOffer';
 import { CHAT_LIMITS, MESSAGE_RATE_LIMIT } from '@/domain/chat/limits';
 import { after, HOUR, MINUTE } from '@/domain/time/durations';
 import { expect, test } from '../support/browser';
-import { getButton, pressAndConfirm, sendText, submitOffer } from '../support/chatPage';
+import { pressAndConfirm, sendText, submitOffer } from '../support/chatPage';
 import { createChatFixture } from '../support/createChatFixture';
+import { getButton } from '../support/getButton';
 
 let buyer, seller, listing, conversation, path;
 

@@ -1,11 +1,12 @@
 import { addSavedWatch } from '@/dev/seed/addSaved';
 import { expect, test } from '../support/browser';
+import { getButton } from '../support/getButton';
 import { SellerDriver } from '../support/SellerDriver';
 
 async function openBulkAction(page, name) {
-  await page.getByRole('button', { name: 'Select', exact: true }).click();
+  await getButton(page, 'Select').click();
   await page.getByRole('checkbox', { name: 'Select all' }).click();
-  await page.getByRole('button', { name, exact: true }).click();
+  await getButton(page, name).click();
 }
 
 test('a dealer finds a listing by stock number, with its saves', async ({ backend, openPage }) => {

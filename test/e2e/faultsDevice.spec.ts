@@ -4,9 +4,10 @@ import { addMessage } from '@/dev/seed/addMessage';
 import { addSavedWatch } from '@/dev/seed/addSaved';
 import { sendAlert } from '@/functions/src/alerts/sendAlert';
 import { expect, generateReference, test } from '../support/browser';
-import { getButton, pressAndConfirm, sendText } from '../support/chatPage';
+import { pressAndConfirm, sendText } from '../support/chatPage';
 import { createChatFixture } from '../support/createChatFixture';
 import { blockService, openFromAccount, openTab } from '../support/faults';
+import { getButton } from '../support/getButton';
 import { signIn } from '../support/signIn';
 import { chooseFiles, generatePhotoFiles } from '../support/wizard';
 

@@ -2,9 +2,9 @@ import { addConversation } from '@/dev/seed/addConversation';
 import { addSavedWatch } from '@/dev/seed/addSaved';
 import { updateListing } from '@/dev/seed/updateListing';
 import { expect, generateReference, test } from '../support/browser';
-import { getButton } from '../support/chatPage';
 import { createChatFixture } from '../support/createChatFixture';
 import { getVisibleText, openFromAccount, openTab } from '../support/faults';
+import { getButton } from '../support/getButton';
 
 const OFFLINE_STATE = 'This will load as soon as the connection is back.';
 

@@ -3,7 +3,6 @@ import { addConversation } from '@/dev/seed/addConversation';
 import { addMessage } from '@/dev/seed/addMessage';
 import { he } from '@/locales/he';
 import { expect, generateReference, test } from '../support/browser';
-import { getButton } from '../support/chatPage';
 import { createChatFixture } from '../support/createChatFixture';
 import {
   blockService,
@@ -12,6 +11,7 @@ import {
   openTab,
   UNREACHABLE_MESSAGE,
 } from '../support/faults';
+import { getButton } from '../support/getButton';
 
 let buyer, seller, listing, conversation;
 

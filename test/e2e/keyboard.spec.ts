@@ -1,7 +1,8 @@
 import { expect, generateReference, test } from '../support/browser';
 import { createChatFixture } from '../support/createChatFixture';
+import { getButton } from '../support/getButton';
 import { findTabStops, tabAndPress, tabAndType } from '../support/keyboard';
-import { generatePhotoFiles, getButton, getField } from '../support/wizard';
+import { generatePhotoFiles, getField } from '../support/wizard';
 
 test.describe('by keyboard alone, with a visible focus', () => {
   test('a visitor searches and opens a watch', async ({ backend, openPage }) => {

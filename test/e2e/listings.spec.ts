@@ -1,8 +1,8 @@
 import { expect, generateReference, test } from '../support/browser';
+import { getButton } from '../support/getButton';
 import { SellerDriver } from '../support/SellerDriver';
 
 const getTab = (page, name) => page.getByRole('tab', { name });
-const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
 
 test('a paused listing moves to the Paused tab, and back on resume', async ({
   backend,

@@ -5,6 +5,7 @@ import { addConversation } from '@/dev/seed/addConversation';
 import { addMessage } from '@/dev/seed/addMessage';
 import { requestAccountDeletion } from '@/functions/src/privacy/requestAccountDeletion';
 import { expect, test } from '../support/browser';
+import { getButton } from '../support/getButton';
 import {
   decideCase,
   decideReport,
@@ -51,7 +52,7 @@ test('a chat reported after a block appears as evidence', async ({ backend, open
 
   const page = await openPage(reporter, `/inbox/${conversation.id}`);
   await page.getByRole('button', { name: 'Report or block' }).click();
-  await page.getByRole('button', { name: 'Report', exact: true }).click();
+  await getButton(page, 'Report').click();
   await page.getByRole('radio', { name: 'Abuse' }).click();
   await page.getByRole('button', { name: 'Send report' }).click();
   await expect(page.getByText('We review reports within 24 hours')).toBeVisible();

@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import { PHOTO_LIMITS } from '@/domain/media/limits';
 import { getUserDirectory } from '@/domain/media/paths';
 import { expect, test } from '../support/browser';
+import { getButton } from '../support/getButton';
 import type { TestBackend } from '../support/TestBackend';
 import {
   buildJpegFile,
@@ -10,7 +11,6 @@ import {
   choosePhotosByWidth,
   createImage,
   generatePhotoFiles,
-  getButton,
   readTileWidths,
   UPLOAD_URL_PATTERN,
 } from '../support/wizard';

@@ -6,6 +6,7 @@ import { ALERT_LIMITS } from '@/domain/alerts/limits';
 import { SAVED_LIMITS } from '@/domain/saved/limits';
 import { sendAlert } from '@/functions/src/alerts/sendAlert';
 import { expect, generateReference, test } from '../support/browser';
+import { getButton } from '../support/getButton';
 import { signIn } from '../support/signIn';
 
 let buyer, seller, listing;
@@ -125,7 +126,7 @@ test('opening Alerts clears the unread badge', async ({ backend, openPage }) => 
   await page.getByRole('button', { name: 'Alerts, 1 unread' }).click();
   await expect(page.getByTestId('alert-row')).toContainText('New');
   await page.getByRole('button', { name: 'Back' }).click();
-  await expect(page.getByRole('button', { name: 'Alerts', exact: true })).toBeVisible();
+  await expect(getButton(page, 'Alerts')).toBeVisible();
 });
 
 test('an alert beyond the first page opens its listing', async ({ backend, openPage }) => {
@@ -181,13 +182,13 @@ test.describe('a saved search', () => {
   test('can be renamed', async ({ backend }) => {
     await page.getByRole('button', { name: 'Rename Divers' }).click();
     await page.getByRole('textbox', { name: 'Name' }).fill('  Steel  divers ');
-    await page.getByRole('button', { name: 'Save', exact: true }).click();
+    await getButton(page, 'Save').click();
     await expect.poll(() => readSearch(backend)).toMatchObject({ name: 'Steel divers' });
   });
 
   test('can be deleted', async ({ backend }) => {
     await page.getByRole('button', { name: 'Delete Divers' }).click();
-    await page.getByRole('button', { name: 'Delete', exact: true }).click();
+    await getButton(page, 'Delete').click();
     await expect.poll(() => readSearch(backend)).toBeNull();
   });
 });

@@ -1,12 +1,12 @@
 import { pickContent } from '@/domain/listings/pickContent';
 import { expect, test } from '../support/browser';
+import { getButton } from '../support/getButton';
 import type { TestBackend } from '../support/TestBackend';
 import {
   chooseFiles,
   choosePhotosByWidth,
   fillDetails,
   generatePhotoFiles,
-  getButton,
   getField,
   publishListing,
   readTileWidths,

@@ -1,7 +1,5 @@
-import type { Locator, Page } from '@playwright/test';
-
-export const getButton = (scope: Page | Locator, name: string) =>
-  scope.getByRole('button', { name, exact: true });
+import type { Page } from '@playwright/test';
+import { getButton } from './getButton';
 
 export async function sendText(page: Page, text: string): Promise<void> {
   await page.getByTestId('message-input').fill(text);

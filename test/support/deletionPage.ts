@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { PASSWORD } from '@/dev/demo/logins';
-import { getButton, pressAndConfirm } from './chatPage';
+import { pressAndConfirm } from './chatPage';
+import { getButton } from './getButton';
 
 export async function submitPassword(page: Page, password = PASSWORD): Promise<void> {
   await page.getByTestId('password').fill(password);

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { Ports } from '@/dev/stack/ports';
 import { getServiceUrl } from '@/dev/stack/stackConfig';
+import { getButton } from './getButton';
 import { TEST_STACK_CONFIG } from './testStackConfig';
 
 export const UNREACHABLE_MESSAGE = "Mahog can't be reached right now";
@@ -19,7 +20,7 @@ export const openTab = (page: Page, name: 'Home' | 'Search' | 'Sell' | 'Inbox' |
 /** Opens the screen that the row `name` of the Account tab leads to, without a reload. */
 export async function openFromAccount(page: Page, name: string): Promise<void> {
   await openTab(page, 'Account');
-  await page.getByRole('button', { name, exact: true }).click();
+  await getButton(page, name).click();
 }
 
 /** Screens that are covered by another one stay in the DOM. */

@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import sharp from 'sharp';
 import { randomPhoto } from '@/dev/pictures/randomPhoto';
 import { generateId } from '@/dev/seed/generateId';
+import { getButton } from './getButton';
 
 export const UPLOAD_URL_PATTERN = '**/media/users/*/photos/*';
 
@@ -21,9 +22,6 @@ export const generatePhotoFiles = (count: number): Promise<UploadFile[]> =>
   Promise.all(
     Array.from({ length: count }, async () => buildJpegFile(await randomPhoto(generateId(), 480))),
   );
-
-export const getButton = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true });
 
 export const getField = (page: Page, name: string) =>
   page.getByRole('textbox', { name, exact: true });
