@@ -59,7 +59,7 @@ export function DeleteAccountView() {
       footer={
         <Stack fill>
           <Button
-            bar
+            large
             label={t('common.continue')}
             onPress={() => identityCheck.goToStep('signIn')}
           />
