@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+// eslint-disable-next-line no-restricted-imports -- This file implements `requestConfirmation`.
 import { Alert } from 'react-native';
 import { translate } from '@/hooks/language/useLanguage';
 import { useConfirm } from '@/hooks/shell/useConfirm';

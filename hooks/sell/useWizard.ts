@@ -6,6 +6,7 @@ import { usePhotoImport } from '../photos/usePhotoImport';
 import { usePhotoUploads } from '../photos/usePhotoUploads';
 import { goBack } from '../shell/navigation';
 import { requestConfirmation } from '../shell/useConfirm';
+import { useLeaveConfirmation } from '../shell/useLeaveConfirmation';
 import { showError, showSuccess } from '../shell/useToast';
 import { deleteDraftDirectory, type OpenedDraft } from './draftStorage';
 import { useDraft } from './useDraft';
@@ -23,6 +24,12 @@ export function useWizard(userId: string, opened: OpenedDraft, isEdit: boolean) 
   const steps = useWizardSteps(editor, isImporting);
   const submission = useSubmitDraft(userId, editor, isEdit);
   const { draft } = editor;
+
+  useLeaveConfirmation(editor.storageError !== null && !submission.busy, {
+    title: t('sell.draft.notSavedTitle'),
+    body: t('sell.draft.notSavedBody'),
+    confirmLabel: t('sell.draft.closeAnyway'),
+  });
 
   /** A new listing must complete the steps in order. An edit can open any step. */
   function goToStep(step: WizardStep): void {
@@ -51,16 +58,8 @@ export function useWizard(userId: string, opened: OpenedDraft, isEdit: boolean) 
     await deleteDraftDirectory(editor.directory).catch(showError);
   }
 
-  async function closeWizard(): Promise<void> {
-    if (editor.storageError) {
-      const isConfirmed = await requestConfirmation({
-        title: t('sell.draft.notSavedTitle'),
-        body: t('sell.draft.notSavedBody'),
-        confirmLabel: t('sell.draft.closeAnyway'),
-        destructive: true,
-      });
-      if (!isConfirmed) return;
-    } else if (hasChanges(draft)) showSuccess(t('sell.draft.saved'));
+  function closeWizard(): void {
+    if (hasChanges(draft) && !editor.storageError) showSuccess(t('sell.draft.saved'));
     goBack();
   }
 

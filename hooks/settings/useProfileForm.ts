@@ -1,33 +1,23 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import type { User } from '@/domain/account/types';
 import { validateDisplayName } from '@/domain/account/welcomeForm';
 import { useAction } from '../core/useAction';
 import { translate } from '../language/useLanguage';
-import { requestConfirmation } from '../shell/useConfirm';
+import { useLeaveConfirmation } from '../shell/useLeaveConfirmation';
 import { showSuccess } from '../shell/useToast';
 
 type Profile = Pick<User, 'displayName' | 'city'>;
-
-function useDiscardConfirmation(hasChanges: boolean) {
-  const navigation = useNavigation();
-  usePreventRemove(hasChanges, async ({ data }) => {
-    const isConfirmed = await requestConfirmation({
-      title: translate('settings.discardTitle'),
-      body: translate('settings.discardBody'),
-      confirmLabel: translate('settings.discard'),
-      cancelLabel: translate('settings.keepEditing'),
-      destructive: true,
-    });
-    if (isConfirmed) navigation.dispatch(data.action);
-  });
-}
 
 export function useProfileForm({ displayName, city }: Profile) {
   const [changes, setChanges] = useState<Partial<Profile>>({});
   const profile = { displayName, city, ...changes };
   const hasChanges = profile.displayName !== displayName || profile.city !== city;
-  useDiscardConfirmation(hasChanges);
+  useLeaveConfirmation(hasChanges, {
+    title: translate('settings.discardTitle'),
+    body: translate('settings.discardBody'),
+    confirmLabel: translate('settings.discard'),
+    cancelLabel: translate('settings.keepEditing'),
+  });
 
   const action = useAction(async ({ account }) => {
     const nameError = validateDisplayName(profile.displayName);

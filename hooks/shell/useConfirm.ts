@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-interface ConfirmOptions {
+export interface ConfirmOptions {
   title: string;
   body: string;
   confirmLabel: string;

@@ -3,6 +3,7 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { useCameraPermissions } from 'expo-camera';
 import * as ImagePicker from 'expo-image-picker';
 import { Keyboard, Linking, Platform } from 'react-native';
+import { AppError } from '@/domain/errors/AppError';
 import { createDraft } from '@/domain/sell/draft';
 import { EMPTY_FORM } from '@/domain/sell/listingForm';
 import { getDraftDirectory, getDraftEntry, getLastCityEntry } from '@/domain/sell/storageEntries';
@@ -27,10 +28,14 @@ jest.mock('expo-image-picker', () => ({
 
 const DRAFT_ENTRY = getDraftEntry(getDraftDirectory(SELLER.id, null));
 
+const STORAGE_ERROR = new AppError('common.errors.storageFull');
+
 const storeDraft = (changes) =>
   storage.write(DRAFT_ENTRY, { ...createDraft('id', EMPTY_FORM), ...changes });
 
 const launchWizard = (options?) => launchApp({ path: 'sell', user: SELLER, ...options });
+
+const failNextWrite = () => AsyncStorage.setItem.mockRejectedValueOnce(new Error('SQLITE_FULL'));
 
 function mockCameraPermission(permission) {
   const readPermission = async () => permission;
@@ -77,9 +82,19 @@ test('a selection is recovered after the app was killed behind the picker', asyn
 test('a failure to store the draft is reported', async () => {
   await storeDraft({ step: 'watch' });
   await launchWizard();
-  AsyncStorage.setItem.mockRejectedValueOnce(new Error('SQLITE_FULL'));
+  failNextWrite();
   await fireEvent.changeText(screen.getByLabelText('Model'), 'Tank');
   expect(screen.getByText("Your draft isn't saved")).toBeOnTheScreen();
+});
+
+test('saving an edit whose draft could not be stored closes the wizard', async () => {
+  await launchWizard({ path: 'listing/active/edit' });
+  await pressButton('common.continue');
+  const writeSpy = jest.spyOn(storage, 'write').mockRejectedValue(STORAGE_ERROR);
+  await fireEvent.changeText(screen.getByLabelText('Year'), '2020');
+  await pressButton('sell.saveChanges');
+  writeSpy.mockRestore();
+  expect(navigationRef.getCurrentRoute().name).toBe('Home');
 });
 
 test('discarding deletes the stored draft', async () => {
@@ -137,6 +152,15 @@ if (Platform.OS === 'android') {
     await launchWizard();
     await pressHardwareBack();
     expect(screen.getByText('Show the watch')).toBeOnTheScreen();
+  });
+
+  test('Back asks before closing a draft that could not be stored', async () => {
+    await storeDraft({ step: 'watch', form: { ...EMPTY_FORM, model: 'Tank' } });
+    await launchWizard();
+    failNextWrite();
+    await pressHardwareBack();
+    await pressHardwareBack();
+    expect(screen.getByText(translate('sell.draft.closeAnyway'))).toBeOnTheScreen();
   });
 
   test('Back on the first step closes the wizard', async () => {
