@@ -35,9 +35,13 @@ const createPhoneProject = (platform) => ({
   },
   transform: buildPhoneTransform(platform),
   resolver: 'react-native-reanimated/jest/resolver',
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/test/support/restrictToHermes.ts',
+  ],
   setupFilesAfterEnv: ['<rootDir>/test/support/phoneSetup.ts'],
-  fakeTimers: { enableGlobally: true },
+  // A faked `Intl` would restore the members that restrictToHermes.ts deletes.
+  fakeTimers: { enableGlobally: true, doNotFake: ['Intl'] },
   transformIgnorePatterns: buildTransformIgnorePatterns([
     '@?react-native',
     '@?expo',

@@ -19,8 +19,12 @@ test('every route has a case', () => {
   expect(new Set(SCREEN_CASES.map(({ route }) => route))).toEqual(new Set(routes));
 });
 
+test('the screens run without the built-ins that Hermes lacks', () => {
+  expect(Intl.RelativeTimeFormat).toBeUndefined();
+});
+
 describe.each(LANGUAGES)('in %s', (language) => {
-  test.each(SCREEN_CASES)('the link $path opens $route', async (screenCase) => {
+  test.each(SCREEN_CASES)('mahog://$path opens $route', async (screenCase) => {
     const { route, path, user, text, messageKey } = screenCase;
     await launchApp({ path, user, language });
     expect(navigationRef.getCurrentRoute().name).toBe(route);

@@ -4,6 +4,8 @@ import { useLinkingURL } from 'expo-linking';
 import { getLocales } from 'expo-localization';
 import { Alert, Dimensions, I18nManager, Linking } from 'react-native';
 import { createApp } from '@/app/createApp';
+// Loaded here so that transforming it does not count against the first test's timeout.
+import '@/app/lazyChunk';
 import { useSession } from '@/hooks/account/useSession';
 import { useInForeground } from '@/hooks/core/useInForeground';
 import { useConfirm } from '@/hooks/shell/useConfirm';
