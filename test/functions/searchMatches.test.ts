@@ -224,6 +224,26 @@ describe('recovery', () => {
   });
 });
 
+describe('concurrent listings', () => {
+  const { users } = setUpAlertFixture(backend);
+
+  test('are each sent once to every search', async () => {
+    const searches = [];
+    for (let index = 0; index < 3; index++) searches.push(await saveSearch(users.buyer));
+    await backend.deliverTriggers();
+    backend.advanceTime(SECOND);
+    const listings = await Promise.all(
+      Array.from({ length: 2 }, () => backend.createListing(users.seller)),
+    );
+
+    await Promise.all(listings.map((listing) => alertListingChange.run(server, listing)));
+    await runBatchJobAfter(HOUR);
+
+    const expectedIds = searches.flatMap(() => listings.map(({ id }) => id));
+    expect((await readMatchedIds(users.buyer)).flat().sort()).toEqual(expectedIds.sort());
+  });
+});
+
 describe('cost', () => {
   const { users } = setUpAlertFixture(backend);
 

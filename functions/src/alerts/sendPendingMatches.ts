@@ -1,3 +1,4 @@
+import type { Transaction } from 'firebase-admin/firestore';
 import { ALERT_LIMITS } from '@/domain/alerts/limits';
 import { isOnSale } from '@/domain/listings/visibility';
 import type { SavedSearch } from '@/domain/saved/types';
@@ -40,19 +41,33 @@ async function buildAlert(
   };
 }
 
+/**
+ * Queries outside `tx` and rereads the results in it, because a lock on the query range would
+ * conflict with every concurrent `enqueueMatch`.
+ */
+async function readPendingMatches({ db }: Server, tx: Transaction, savedSearchId: string) {
+  const collection = getSearchMatchesCollection(db);
+  const candidates = await readDocuments(
+    collection
+      .where('savedSearchId', '==', savedSearchId)
+      .where('isPending', '==', true)
+      .limit(ALERT_LIMITS.matchesPerAlert),
+  );
+  const matches = await Promise.all(
+    candidates.map(({ id }) => readDocument(collection.doc(id), tx)),
+  );
+  return matches.filter((match) => match !== null).filter(({ isPending }) => isPending);
+}
+
 /** Sends the pending matches of `savedSearchId` as one alert, if its interval has elapsed. */
 export async function sendPendingMatches(server: Server, savedSearchId: string): Promise<void> {
   const searchRef = getSavedSearchesCollection(server.db).doc(savedSearchId);
   const matchesCollection = getSearchMatchesCollection(server.db);
-  const pendingMatches = matchesCollection
-    .where('savedSearchId', '==', savedSearchId)
-    .where('isPending', '==', true)
-    .limit(ALERT_LIMITS.matchesPerAlert);
 
   const createdAlert = await server.db.runTransaction(async (tx) => {
     const search = await readDocument(searchRef, tx);
     if (search && getNextAlertTime(search) > server.now()) return null;
-    const matches = await readDocuments(pendingMatches, tx);
+    const matches = await readPendingMatches(server, tx, savedSearchId);
     const alert = search?.notify ? await buildAlert(server, search, matches) : null;
     const writeAlert = alert && (await prepareAlert(server, tx, alert));
 
