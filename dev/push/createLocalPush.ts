@@ -13,6 +13,10 @@ export interface PushPage {
 
 /** Polls the push log of the local server. */
 export function createLocalPush({ serverUrl, userId }: LocalAdapterContext): AppPushService {
+  /** Pushes below this log offset were sent while the device was unregistered. */
+  let minOffset = 0;
+  let isUnregistered = false;
+
   async function fetchJson<T>(path: string): Promise<T> {
     try {
       return await (await fetch(`${serverUrl}/push/${path}`)).json();
@@ -22,7 +26,15 @@ export function createLocalPush({ serverUrl, userId }: LocalAdapterContext): App
   }
 
   return {
-    register: () => fetchJson<string | null>(`users/${userId()}/token`),
+    async register() {
+      if (isUnregistered) minOffset = await fetchJson<number>('offset');
+      isUnregistered = false;
+      return fetchJson<string | null>(`users/${userId()}/token`);
+    },
+
+    async unregister() {
+      isUnregistered = true;
+    },
 
     listen({ arrived }) {
       let offset: number | undefined;
@@ -32,7 +44,8 @@ export function createLocalPush({ serverUrl, userId }: LocalAdapterContext): App
       async function deliverNewPushes() {
         offset ??= await fetchJson<number>('offset');
         const recipientId = userId();
-        if (!recipientId) return;
+        if (!recipientId || isUnregistered) return;
+        offset = Math.max(offset, minOffset);
         const page = await fetchJson<PushPage>(`users/${recipientId}/pushes?offset=${offset}`);
         offset = page.nextOffset;
         if (isListening) page.pushes.forEach((push) => arrived(push));

@@ -12,6 +12,8 @@ export interface Push {
 export interface PushService {
   /** Asks for permission if it has to. Null means that it was denied. */
   register(): Promise<string | null>;
+  /** Stops delivery to this device until the next `register`. Must take effect while offline. */
+  unregister(): Promise<void>;
   /** Reports pushes that arrive while the app is open, and ones that the user tapped. */
   listen(listeners: { arrived(push: Push): void; tapped(push: Push): void }): () => void;
   send(userId: string, title: string, body: string, data: PushData): Promise<void>;

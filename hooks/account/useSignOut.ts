@@ -1,5 +1,9 @@
 import { useState } from 'react';
-import { hasPushPermission, restorePushRegistration } from '../alerts/requestPushPermission';
+import {
+  hasPushPermission,
+  restorePushRegistration,
+  unregisterPush,
+} from '../alerts/requestPushPermission';
 import { type LazyServices, loadLazyServices } from '../core/services';
 import { useOnline } from '../core/useOnline';
 import { translate } from '../language/useLanguage';
@@ -33,9 +37,13 @@ const confirmOfflineSignOut = () =>
 async function signOut(userId: string) {
   const services = await loadLazyServices();
   const isTokenRemoved = await removePushToken(services, userId);
-  if (isTokenRemoved || (await confirmOfflineSignOut())) await services.account.signOut();
-  // A removal that timed out is still queued, so the token has to be written again.
-  else restorePushRegistration();
+  if (isTokenRemoved || (await confirmOfflineSignOut())) {
+    await unregisterPush();
+    await services.account.signOut();
+  } else {
+    // A removal that timed out is still queued, so the token has to be written again.
+    restorePushRegistration();
+  }
 }
 
 export function useSignOut() {

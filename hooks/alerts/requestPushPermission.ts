@@ -38,3 +38,8 @@ export function restorePushRegistration(): void {
   hasRequestedSinceSignIn = false;
   void hasPushPermission().then((isGranted) => isGranted && requestPushPermission());
 }
+
+/** Stops this device's pushes even if the stored token could not be removed, as when offline. */
+export async function unregisterPush(): Promise<void> {
+  if (await hasPushPermission()) await getServices().adapters.push?.unregister();
+}

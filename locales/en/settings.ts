@@ -6,7 +6,7 @@ export const settings = {
   saveProfile: 'Save changes',
   offlineSignOut: {
     title: 'Sign out without a connection?',
-    body: "This account's notifications may keep arriving on this device, and anything not sent yet may be lost. To avoid that, sign out once you're connected.",
+    body: "Anything not sent yet may be lost. To avoid that, sign out once you're connected.",
     confirm: 'Sign out anyway',
   },
   profileSaved: 'Your profile was saved.',

@@ -77,6 +77,15 @@ export function describePushContract(createFixture: () => PushFixture) {
         expect((await firstPush).title).toBe('Later');
       });
 
+      test('a push sent after unregister does not arrive', async () => {
+        const { firstPush } = await startListening();
+        await fixture.app.unregister();
+        await sendPush(fixture.userId, 'Unregistered');
+        await fixture.app.register();
+        await sendPush(fixture.userId, 'Registered');
+        expect((await firstPush).title).toBe('Registered');
+      });
+
       test('a removed listener receives nothing', async () => {
         const removedListener = await startListening();
         stopListening?.();

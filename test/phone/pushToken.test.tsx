@@ -3,7 +3,11 @@ import { pushPermissionEntry } from '@/domain/alerts/storageEntries';
 import { storage } from '@/services/device/storage';
 import { launchApp, setUpApp } from './support/setUpApp';
 
-const DENIED_PUSH_ADAPTER = { register: async () => null, listen: () => () => undefined };
+const DENIED_PUSH_ADAPTER = {
+  register: async () => null,
+  unregister: jest.fn(),
+  listen: () => () => undefined,
+};
 
 /** Returns the account's stored settings, which `updateSettings` changes. */
 async function launchSettings({ hasEarlierGrant }) {
@@ -35,4 +39,11 @@ describe.each([
     await userEvent.press(screen.getByText(buttonLabel));
     expect(storedSettings.pushToken).toBeNull();
   });
+});
+
+test('signing out unregisters the device', async () => {
+  DENIED_PUSH_ADAPTER.unregister.mockClear();
+  await launchSettings({ hasEarlierGrant: true });
+  await userEvent.press(screen.getByText('Sign out'));
+  expect(DENIED_PUSH_ADAPTER.unregister).toHaveBeenCalledTimes(1);
 });
