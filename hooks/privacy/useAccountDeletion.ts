@@ -11,13 +11,13 @@ import { deleteDraftDirectory } from '../sell/draftStorage';
 import { requestConfirmation } from '../shell/useConfirm';
 import { useIdentityCheck, type VerifiedAccount } from './useIdentityCheck';
 
-async function requestDeletion({ account, privacy }: LazyServices, userId: string) {
+async function requestDeletion({ privacy }: LazyServices, userId: string) {
   const hasProfile = useSession.getState().user?.id === userId;
   try {
     await privacy.deleteAccount(userId);
   } catch (error) {
     // The response can be lost after the server has deleted the profile.
-    const isDeleted = hasProfile && (await account.readUser(userId)) === null;
+    const isDeleted = hasProfile && (await privacy.isProfileDeleted(userId));
     if (!isDeleted) throw error;
   }
 }

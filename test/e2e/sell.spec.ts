@@ -29,7 +29,9 @@ test('a listing prepared offline can be published only after reconnecting', asyn
   await chooseFiles(page, await generatePhotoFiles(1));
   await fillDetails(page);
   await expect(getButton(page, 'Publish')).toBeDisabled();
-  await expect(page.getByText("You're offline", { exact: true })).toBeVisible();
+  await expect(
+    page.getByText("You're offline", { exact: true }).filter({ visible: true }),
+  ).toBeVisible();
 
   await page.context().setOffline(false);
   await publishListing(page);
