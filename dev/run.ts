@@ -2,12 +2,12 @@ import { rmSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { lanNetwork } from 'lan-network';
-import { LOGINS, PASSWORD } from './demo/logins';
 import { seedDemo } from './demo/seedDemo';
 import { connectServer } from './server/connectServer';
 import { startJobScheduler } from './server/startJobScheduler';
+import { printInstructions } from './stack/printInstructions';
 import { runScript } from './stack/runScript';
-import { type StackConfig, getServiceUrl } from './stack/stackConfig';
+import type { StackConfig } from './stack/stackConfig';
 import { PORTS } from './stack/ports';
 import { BUILD_FUNCTIONS, startStack } from './stack/startStack';
 
@@ -33,14 +33,7 @@ runScript(async () => {
     const initialization = (async () => {
       if (!empty) await seedDemo(server, stackConfig);
       await startJobScheduler(server);
-      console.log(`\nMahog is running at ${getServiceUrl(stackConfig, 'web')}`);
-      if (lan)
-        console.log(`On a phone, open exp://${stackConfig.host}:${PORTS.dev.web} in Expo Go`);
-      console.log(`Sign-in links and other mail: ${getServiceUrl(stackConfig, 'local')}/mailbox`);
-      if (empty) return;
-      console.log(`Test logins, each with the password ${PASSWORD}:`);
-      for (const { email, description } of Object.values(LOGINS))
-        console.log(`  ${email.padEnd(26)}${description}`);
+      printInstructions(stackConfig, { hasDemoData: !empty });
     })();
     const isStopRequested = await Promise.race([
       stack.exited,

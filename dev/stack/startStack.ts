@@ -36,7 +36,7 @@ export async function startStack(
   const processes = createConcurrently(
     Object.entries({
       firebase: buildEmulatorCommand(stackConfig, persistData),
-      local: `${TSX} --watch dev/server/index.ts`,
+      local: `${TSX} dev/server/index.ts`,
       ...commands,
     }).map(([name, command]) => ({ name, command })),
     {
