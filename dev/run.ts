@@ -5,11 +5,24 @@ import { lanNetwork } from 'lan-network';
 import { seedDemo } from './demo/seedDemo';
 import { connectServer } from './server/connectServer';
 import { startJobScheduler } from './server/startJobScheduler';
+import { preloadWebBundle } from './stack/preloadWebBundle';
 import { printInstructions } from './stack/printInstructions';
 import { runScript } from './stack/runScript';
 import type { StackConfig } from './stack/stackConfig';
 import { PORTS } from './stack/ports';
 import { BUILD_FUNCTIONS, startStack } from './stack/startStack';
+
+/** Expo's development server calls `Promise.withResolvers`, which Node 20 lacks. */
+const EXPO = 'node --require core-js/es/promise/with-resolvers node_modules/.bin/expo';
+
+async function prepareDatabase(
+  stackConfig: StackConfig,
+  { hasDemoData }: { hasDemoData: boolean },
+) {
+  const server = connectServer(stackConfig);
+  if (hasDemoData) await seedDemo(server, stackConfig);
+  await startJobScheduler(server);
+}
 
 runScript(async () => {
   const flag = { type: 'boolean', default: false } as const;
@@ -25,16 +38,15 @@ runScript(async () => {
     output: process.stdout,
     commands: {
       build: `${BUILD_FUNCTIONS} --watch`,
-      expo: `expo start dev --port ${PORTS.dev.web} ${lan ? '--lan' : '--localhost'}`,
+      expo: `${EXPO} start dev --port ${PORTS.dev.web} ${lan ? '--lan' : '--localhost'}`,
     },
   });
   try {
-    const server = connectServer(stackConfig);
-    const initialization = (async () => {
-      if (!empty) await seedDemo(server, stackConfig);
-      await startJobScheduler(server);
-      printInstructions(stackConfig, { hasDemoData: !empty });
-    })();
+    const hasDemoData = !empty;
+    const initialization = Promise.all([
+      prepareDatabase(stackConfig, { hasDemoData }),
+      preloadWebBundle(stackConfig),
+    ]).then(() => printInstructions(stackConfig, { hasDemoData }));
     const isStopRequested = await Promise.race([
       stack.exited,
       initialization.then(() => stack.exited),

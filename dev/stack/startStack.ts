@@ -67,7 +67,10 @@ export async function startStack(
   const { web, local, functions } = PORTS[stackConfig.name];
   const catalogue = `127.0.0.1:${functions}/${PROJECT_ID}/${FUNCTIONS_REGION}/page-catalogue`;
   const resources = [`tcp:127.0.0.1:${web}`, `tcp:127.0.0.1:${local}`, `http-get://${catalogue}`];
-  const started = waitOn({ resources, proxy: false, timeout: 180_000 }).then(() => 'ready', stop);
+  const started = waitOn({ resources, proxy: false, simultaneous: 1, timeout: 180_000 }).then(
+    () => 'ready',
+    stop,
+  );
   if ((await Promise.race([started, exited])) !== 'ready') {
     throw new Error('Mahog stopped before it was ready.');
   }
