@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { createThemedStyles } from '@/hooks/theme/useColors';
+import { useLockedBreakpoint } from '@/hooks/theme/useLayout';
 import { DirectionView } from './DirectionView';
 
 interface Props {
@@ -13,6 +14,7 @@ interface Props {
 /** Modal layer that traps and restores focus. Escape, Back and a backdrop press call `onClose`. */
 export function Overlay({ label, onClose, children }: Props) {
   const styles = useStyles();
+  useLockedBreakpoint();
   return (
     <Modal
       transparent

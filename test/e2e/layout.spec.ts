@@ -40,3 +40,19 @@ test('a listing shows a title bar once its gallery is scrolled away', async ({
 
   await expect(page.getByTestId('listing-bar-title')).toHaveText('Rolex Submariner');
 });
+
+test('an open sheet keeps its input when the width crosses the breakpoint', async ({
+  backend,
+  openPage,
+}) => {
+  const listing = await backend.createListing(await backend.createUser());
+  const page = await openPage(await backend.createUser(), `/listing/${listing.id}`);
+  await page.getByRole('button', { name: 'Make offer' }).click();
+  const amountField = page.getByLabel('Amount');
+  await amountField.fill('41,000');
+
+  await page.setViewportSize({ width: 1180, height: 820 });
+
+  await expect.poll(async () => (await amountField.boundingBox()).width).toBeGreaterThan(900);
+  await expect(amountField).toHaveValue('41,000');
+});
