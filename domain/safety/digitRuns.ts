@@ -24,7 +24,8 @@ const REPEATS = new Map([
   ['triple', 3],
   ['פעמיים', 2],
 ]);
-const SPOKEN_SEPARATOR = /^(?:dash|hyphen|dot|then|x|מקף|נקודה|ואז)$/;
+const SPOKEN_SEPARATOR =
+  /^(?:dash|hyphen|dot|slash|space|then|hundred|x|מקף|נקודה|סלש|רווח|ואז|ו?אחר|כך|מאות)$/;
 const LONGEST_GAP = 8;
 
 /** The digits that a word spells or resembles: "five", "ושתיים", the O of "O5O". */

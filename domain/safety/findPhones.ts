@@ -1,7 +1,7 @@
 import { isPossiblePhoneNumber } from 'libphonenumber-js/min';
 import { type DigitGroup, digitRuns } from './digitRuns';
 import { innocentNumbers } from './innocentNumbers';
-import { type Span, spansOf, textBefore } from './plainText';
+import { getTextAfter, type Span, spansOf, textBefore } from './plainText';
 
 /** Mobile, VoIP and landline. Ranges not yet allocated count too. */
 const ISRAELI = /^(?:0|(?:00)?9720?)(?:5\d{8}|7[1-9]\d{7}|[23489][2-9]\d{6})$/;
@@ -16,7 +16,7 @@ const USUAL_GROUPING =
 const PREFIX_LEFT_OUT =
   /^(?:5[0-58][- ]?\d{3}[- ]?\d{4}|(?:1-)?[2-9]\d\d(?:\) ?|[-.])[2-9]\d\d[-.]\d{4})$/;
 /** Hebrew writers often put the prefix on the right. */
-const PREFIX_LAST = /^\d{7} ?- ?05\d$/;
+const PREFIX_LAST = /^(?:\d{7}|\d{4}-\d{3}) ?- ?05\d$/;
 /** Serial and company numbers can have nine digits and start with a 5. */
 const SERIAL_LABEL = /(?:serial|s\/?n|ref|case|movement|סידורי|סריאלי|דגם|ח[."]?פ|עוסק)\D{0,12}$/;
 const INSIDE_A_CODE = /\d[a-z]{0,4}[-./]?$/;
@@ -24,6 +24,30 @@ const INSIDE_A_CODE = /\d[a-z]{0,4}[-./]?$/;
 /** *2345, typed from either side. A year, or stars in pairs for emphasis, is not one. */
 const STAR_NUMBER =
   /(?:(?<![\w*])\*|כוכבית ?-? ?)(?!19|20[0-3])\d{4}(?![\w/]|[^*\n]{0,40}\*)|(?<![\w.,/-])(?!19|20[0-3])\d{4}\*(?![\w*])(?<!\*[^*\n]{0,44}\*)/g;
+/** Beside these, an asterisk is a footnote or a bullet. */
+const QUANTITY_LABEL = /(?:price|מחיר|₪|\bcal|calibre|caliber)[ .:]{0,3}$/;
+const QUANTITY_UNIT = /^ ?(?:₪|ש"?ח(?![א-ת])|nis|ils|movement)/;
+
+/** A mobile prefix and seven digits with a few words between them, in either order. */
+const SPLIT_MOBILE =
+  /(?<![\w.,/-]|rm )(?:05\d[^\d\n]{1,16}(?<![a-z])\d{3}-?\d{4}|\d{3}-?\d{4}[^\d\n]{1,16}(?<![a-z]|rm )05\d)(?!\w|[.,/-]\d)/g;
+const EDITION_LABEL = /\bno\b|#|edition|מהדורה/;
+
+function findStarNumbers(plain: string): Span[] {
+  return spansOf(plain, STAR_NUMBER).filter(
+    ({ start, end }) =>
+      !QUANTITY_LABEL.test(textBefore(plain, start)) &&
+      !QUANTITY_UNIT.test(getTextAfter(plain, end)),
+  );
+}
+
+function findSplitMobiles(plain: string): Span[] {
+  return spansOf(plain, SPLIT_MOBILE).filter(({ start, end }) => {
+    const gap = plain.slice(start, end).replace(/\d/g, '');
+    const isSerial = SERIAL_LABEL.test(textBefore(plain, start)) || SERIAL_LABEL.test(gap);
+    return !isSerial && !EDITION_LABEL.test(gap);
+  });
+}
 
 interface Candidate {
   digits: string;
@@ -74,5 +98,5 @@ export function findPhones(plain: string, plainBrand: string): Span[] {
     .flatMap((run) =>
       run.flatMap(({ start }, at) => phonesFrom(start, run.slice(at, at + DIGITS.most))),
     )
-    .concat(spansOf(plain, STAR_NUMBER));
+    .concat(findStarNumbers(plain), findSplitMobiles(plain));
 }

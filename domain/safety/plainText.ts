@@ -58,9 +58,14 @@ export const spansOf = (text: string, pattern: RegExp): Span[] =>
     end: match.index + match[0].length,
   }));
 
-/** Enough to see a word's context, and short enough that looking back stays linear. */
+/** Enough to see a word's context, and bounded so that a scan stays linear. */
+const CONTEXT_LENGTH = 64;
+
 export const textBefore = (text: string, index: number): string =>
-  text.slice(Math.max(0, index - 64), index);
+  text.slice(Math.max(0, index - CONTEXT_LENGTH), index);
+
+export const getTextAfter = (text: string, index: number): string =>
+  text.slice(index, index + CONTEXT_LENGTH);
 
 /** In reading order. Of two spans that overlap, the one that starts first stays. */
 export function withoutOverlaps<T extends Span>(spans: T[]): T[] {
