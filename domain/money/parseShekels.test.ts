@@ -53,6 +53,24 @@ test.each([
   expect(parseShekels(text)).toEqual({ ok: true, value });
 });
 
+test.each(['Price: 45,000', 'מחיר: 45,000 ₪', 'המחיר 45 אלף'])(
+  'a pasted label is ignored: %s',
+  (text) => {
+    expect(parseShekels(text)).toEqual({ ok: true, value: 45_000 });
+  },
+);
+
+test.each(['1, 250, 000', '₪1,250, 000'])(
+  'a space after a grouping comma is ignored: %s',
+  (text) => {
+    expect(parseShekels(text)).toEqual({ ok: true, value: 1_250_000 });
+  },
+);
+
+test.each(['45,00', '450,00 ₪', '45,0'])('a group with a missing zero is refused: %s', (text) => {
+  expect(parseShekels(text)).toEqual({ ok: false, reason: 'grouping' });
+});
+
 const REFUSED = {
   empty: [' ', '₪', '\u200f'],
   notANumber: [

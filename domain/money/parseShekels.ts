@@ -18,6 +18,12 @@ const NEGATIVE = /^(?:-|minus|מינוס) ?\d|\d ?-$|^\(\d[\d,. ]*\)$/;
 const NOT_PLAIN_DIGITS = /\p{No}|\d ?₪ ?\d/u;
 /** "45,000.-" says that there are no agorot. */
 const CLOSING_MARK = /(?:[.,] ?-{1,2}|\.)$/;
+/** Copied together with a price from another listing. */
+const PRICE_LABEL = /^ ?(?:price|ה?מחיר) ?:?/;
+/** Phone keyboards insert a space after a comma: "45, 000". */
+const SPACED_COMMA = /, (?=\d{3}(?!\d))/g;
+/** "45,00" is as likely 45,000 with a missing zero as 45 with a decimal comma. */
+const INCOMPLETE_GROUP = /^\d{1,3},00?$/;
 
 const SCALES = [
   { name: /^$/, zeros: 0 },
@@ -52,14 +58,15 @@ function splitAtPoint(number: string, zeros: number): [whole: string, decimals: 
 /** A price as people type it, in whole shekels. Anything doubtful is refused with its cause. */
 export function parseShekels(text: string): ParsedShekels {
   const typed = plainText(text).plain.replace(/\s+/g, ' ');
-  const amount = typed.replace(SHEKEL, ' ').replace(/ +/g, ' ').trim();
+  const amount = typed.replace(PRICE_LABEL, '').replace(SHEKEL, ' ').replace(/ +/g, ' ').trim();
   if (amount === '') return refuse('empty');
   if (OTHER_CURRENCY.test(amount)) return refuse('currency');
   if (NEGATIVE.test(amount)) return refuse('negative');
   if (RANGE.test(amount)) return refuse('range');
   if (NOT_PLAIN_DIGITS.test(text)) return refuse('notANumber');
 
-  const bare = amount.replace(CLOSING_MARK, '');
+  const bare = amount.replace(CLOSING_MARK, '').replace(SPACED_COMMA, ',').trim();
+  if (INCOMPLETE_GROUP.test(bare)) return refuse('grouping');
   const number = /^[\d.,' ]*\d/.exec(bare)?.[0] ?? '';
   const scale = SCALES.find(({ name }) => name.test(bare.slice(number.length).trim()));
   if (number === '' || !scale) return refuse('notANumber');
