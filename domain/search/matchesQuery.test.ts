@@ -94,6 +94,33 @@ describe.each(KINDS)('%s', (text, found, missed) => {
   });
 });
 
+test.each([
+  ['pasha de cartier', 'Pasha'],
+  ['ballon bleu de cartier', 'Ballon Bleu'],
+  ['פנתר דה קרטייה', 'Panthère'],
+])('the official name %s finds a Cartier %s', (query, model) => {
+  expect(matchesQuery(query, { brand: 'Cartier', model })).toBe(true);
+});
+
+test.each([
+  ['gmt master ll', 'GMT-Master II'],
+  ['explorer 2', 'Explorer ll'],
+  ['explorer one', 'Explorer'],
+])('the numeral in %s finds a Rolex %s', (query, model) => {
+  expect(matchesQuery(query, { brand: 'Rolex', model })).toBe(true);
+});
+
+test.each([
+  ['116610LN', true],
+  ['16610', false],
+])('SubC finds only ceramic references: %s', (reference, expected) => {
+  expect(matchesQuery('subc', { brand: 'Rolex', model: 'Submariner', reference })).toBe(expected);
+});
+
+test.each(['moonswatch', 'moon swatch', 'מונסווטש'])('%s is not a typo of Moonwatch', (query) => {
+  expect(matchesQuery(query, { brand: 'Omega', model: 'Speedmaster Professional' })).toBe(false);
+});
+
 test('every line is found at each keystroke of each of its spellings', () => {
   const missed = BRANDS.flatMap((brand) =>
     brand.models.flatMap((line) =>

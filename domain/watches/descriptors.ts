@@ -12,4 +12,4 @@ export const VARIANT_WORDS = parse(`black,שחור,שחורה white,לבן,לב�
 /** Words that may name another line, and that buyers type in either language. */
 export const FEATURE_WORDS = parse(`chronograph,כרונוגרף tourbillon,טורביון moon,ירח
   diver,divers,צלילה lady,ladies,נשים vintage,וינטג׳ skeleton,סקלטון quartz,קוורץ
-  diamond,diamonds,יהלומים`);
+  diamond,diamonds,יהלומים moonswatch,מונסווטש`);

@@ -9,7 +9,7 @@ GMT-Master II|ג׳י אם טי מאסטר 2|gmt 2,gmt מאסטר 2
 Daytona|דייטונה|cosmograph daytona,cosmograph,קוסמוגרף דייטונה
 Day-Date|דיי דייט|dd,president,presidential,פרזידנט
 Oyster Perpetual|אויסטר פרפטואל|op,אויסטר פרפצ׳ואל
-Explorer|אקספלורר|explorer 1
+Explorer|אקספלורר|explorer 1,explorer one
 Explorer II|אקספלורר 2
 GMT-Master|ג׳י אם טי מאסטר|gmt מאסטר
 Sea-Dweller|סי דוולר|sd
@@ -64,7 +64,7 @@ Code 11.59|קוד 11.59
 Millenary|מילנרי
 Jules Audemars|ז׳ול אודמר
 
-Cartier|קרטייה|קרטיה,קארטייה,קרטייר
+Cartier|קרטייה|קרטיה,קארטייה,קרטייר,de cartier,דה קרטייה
 Santos|סנטוס|santos de cartier
 Santos-Dumont|סנטוס דומון
 Tank|טנק

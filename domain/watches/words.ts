@@ -30,7 +30,9 @@ export const words = (text: string): string[] =>
 export const isHebrew = (word: string): boolean => word >= 'א' && word < '\u05eb';
 export const isNumber = (word: string): boolean => word >= '0' && word < ':';
 
-export const arabicNumeral = (word: string): string => ROMAN.get(word) ?? word;
+/** "ll" is how II is often typed, since the two look alike. */
+export const arabicNumeral = (word: string): string =>
+  ROMAN.get(word === 'll' ? 'ii' : word) ?? word;
 
 export const nameWords = (text: string): string[] => words(text).map(arabicNumeral);
 
