@@ -1,5 +1,5 @@
 import type { Condition } from '../listings/types';
-import { accessoryGap, yearGap } from './differences';
+import { accessoryGap, getKnownYearGap, yearGap } from './differences';
 import type { Watch } from './estimate';
 import type { Weighted } from './weighted';
 import type { Neighbour } from './weighNearest';
@@ -8,11 +8,12 @@ import type { Neighbour } from './weighNearest';
 const CONDITION: Record<Condition, number> = {
   new: 0,
   unworn: -0.01,
-  excellent: -0.15,
+  excellent: -0.13,
   good: -0.2,
   fair: -0.3,
 };
 const YEAR = 0.03;
+const KNOWN_YEAR = 0.04;
 const BOX = 0.02;
 const PAPERS = 0.05;
 
@@ -53,6 +54,7 @@ export function adjustPrices(watch: Watch, neighbours: Neighbour[]): Weighted[] 
       Math.log(comparable.price) -
       premium -
       YEAR * yearGap(comparable, watch) -
+      KNOWN_YEAR * getKnownYearGap(comparable, watch) -
       BOX * accessoryGap(comparable.box, watch.box) -
       PAPERS * accessoryGap(comparable.papers, watch.papers);
     return { value, weight, code, premium };

@@ -38,7 +38,7 @@ describe('what is comparable', () => {
 
   test.each([undefined, null, '', 'N/A'])('a reference of %p is unknown', (reference) => {
     expect(estimate(many(3, 90_000, { model: 'Daytona', reference }), { reference })).toBeNull();
-    expect(estimate(many(3, 50_000), { reference, year: null, box: null }).mid).toBe(50_000);
+    expect(estimate(many(3, 50_000), { reference, box: null }).mid).toBe(50_000);
   });
 
   test('the caller gets its own objects back, most similar first', () => {
@@ -48,6 +48,23 @@ describe('what is comparable', () => {
     const { comparables } = estimate([near, far, same]);
     expect(comparables).toEqual([same, near, far]);
     expect(comparables[0]).toBe(same);
+  });
+
+  test('unworn is as near to new as new is', () => {
+    const [unworn] = many(1, 50_000, { condition: 'unworn' });
+    const [older] = many(1, 50_000, { condition: 'new', year: 2021 });
+    expect(estimate([older, unworn], { condition: 'new' }).comparables).toEqual([unworn, older]);
+  });
+
+  test.each([
+    ['126610LN', 'good'],
+    [null, 'excellent'],
+  ])('with reference %p, condition against recency ranks %p first', (reference, expected) => {
+    const market = [
+      ...many(1, 50_000, { condition: 'good', at: NOW }),
+      ...many(1, 50_000, { condition: 'excellent', at: after(NOW, -180 * DAY) }),
+    ];
+    expect(estimate(market, { reference }).comparables[0].condition).toBe(expected);
   });
 });
 
@@ -74,6 +91,22 @@ describe('the middle', () => {
       expect(estimate(many(5, 50_000), changes).mid).toBeLessThan(49_500);
     },
   );
+
+  test('is 4% lower for a watch without a year than for its dated comparables', () => {
+    expect(estimate(many(3, 50_000), { year: null }).mid).toBeCloseTo(48_000, -2);
+  });
+
+  test('is not adjusted when neither the watch nor its comparables have a year', () => {
+    expect(estimate(many(3, 50_000, { year: null }), { year: null }).mid).toBe(50_000);
+  });
+
+  test('weighs 16 prices of one reference twice as much as 4 of an equally near one', () => {
+    const market = [
+      ...many(16, 50_000, { reference: '126610LV' }),
+      ...many(4, 53_000, { reference: '126610LB' }),
+    ];
+    expect(estimate(market).mid).toBeCloseTo(51_000, -2);
+  });
 
   test('takes less off for wear where worn watches hold their price', () => {
     const unused = many(10, 50_000, { condition: 'new' });
@@ -124,6 +157,10 @@ describe('sellers', () => {
   test.each([
     ['two sellers', ['a', 'b'].flatMap((sellerId) => many(9, 50_000, { sellerId }))],
     ['one close match', [...many(1, 50_000), ...many(5, 50_000, { reference: '5513' })]],
+    [
+      'one close match and many of another reference',
+      [...many(1, 50_000), ...many(40, 50_000, { reference: '5513' })],
+    ],
     ['prices far apart', [10_000, 20_000, 50_000, 120_000, 300_000].flatMap((p) => many(3, p))],
   ])('evidence is thin with %s', (_, comparables) => {
     expect(estimate(comparables).thin).toBe(true);

@@ -1,6 +1,6 @@
 import type { Comparable, Estimate, Watch } from './estimate';
 import { estimateFrom } from './estimateFrom';
-import { fileComparables } from './fileComparables';
+import { indexComparables } from './indexComparables';
 import { rankCandidates } from './rankCandidates';
 
 const ENOUGH_SALES = 5;
@@ -19,10 +19,10 @@ export function createEstimator<C extends Comparable>(
   const priced = comparables.filter(({ price }) => Number.isFinite(price) && price > 0);
   const time =
     now?.getTime() ?? priced.reduce((latest, { at }) => Math.max(latest, at?.getTime() || 0), 0);
-  const lookUp = fileComparables(priced);
+  const findCandidates = indexComparables(priced);
 
   return (watch) => {
-    const { subject, candidates } = lookUp(watch);
+    const { subject, candidates } = findCandidates(watch);
     const ranked = rankCandidates(subject, candidates, time);
     const reach = (ranked[0]?.distance ?? 0) + SALES_REACH;
     const sales = ranked.filter(({ comparable }) => comparable.kind === 'sale');

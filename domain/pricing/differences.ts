@@ -9,3 +9,6 @@ export function yearGap(a: Watch, b: Watch): number {
   const years = a.year && b.year ? a.year - b.year : 0;
   return Math.sign(years) * Math.log1p(Math.abs(years));
 }
+
+/** 1 if only `a` has a `year`, -1 if only `b` has one, and otherwise 0. */
+export const getKnownYearGap = (a: Watch, b: Watch): number => (a.year ? 1 : 0) - (b.year ? 1 : 0);

@@ -5,11 +5,11 @@ import { middleOf, sumOf, type Weighted } from './weighted';
 import { weighNearest } from './weighNearest';
 
 /** Turns a mean deviation into a range that holds four prices in five. */
-const DEVIATIONS = 1.85;
+const DEVIATIONS = 1.8;
 /** One absurd price widens the range no more than one of double or half the middle. */
 const MAX_DEVIATION = Math.LN2;
 /** The deviation to expect before looking at prices, which grows when nothing is near. */
-const DOUBT = { least: 0.12, perDistance: 0.06, weight: 2 };
+const DOUBT = { least: 0.11, perDistance: 0.055, weight: 1.5 };
 /** A range whose top is more than this many times its bottom can't judge a price. */
 const MAX_USEFUL_SPAN = 2.5;
 

@@ -1,9 +1,9 @@
-import { CONDITIONS } from '../listings/types';
+import type { Condition } from '../listings/types';
 import { DAY } from '../time/durations';
 import { compareReferences } from './compareReferences';
 import { accessoryGap, yearGap } from './differences';
 import type { Comparable, Watch } from './estimate';
-import type { Filed } from './fileComparables';
+import type { IndexedWatch } from './indexComparables';
 
 export interface Ranked<C extends Comparable = Comparable> {
   comparable: C;
@@ -14,13 +14,22 @@ export interface Ranked<C extends Comparable = Comparable> {
 
 /** What each difference adds to the distance. */
 const COST = {
-  reference: 5.5,
-  variant: 0.5,
-  conditionGrade: 0.45,
+  reference: 7.5,
+  variant: 1,
   year: 0.3,
-  unknownYear: 0.7,
+  unknownYear: 0.9,
   accessory: 0.2,
 };
+/** The distance between two conditions is the difference between their values. */
+const CONDITION_SCALE: Record<Condition, number> = {
+  new: 0,
+  unworn: 0,
+  excellent: 1,
+  good: 1.5,
+  fair: 2,
+};
+/** Multiplies the variant, year, condition and accessory distances if `subject.code` is empty. */
+const UNKNOWN_REFERENCE_SCALE = 1.6;
 const HALF_LIFE = 180 * DAY;
 
 function yearDistance(a: Watch, b: Watch): number {
@@ -29,10 +38,10 @@ function yearDistance(a: Watch, b: Watch): number {
 }
 
 function stateDistance(a: Watch, b: Watch): number {
-  const grades = Math.abs(CONDITIONS.indexOf(a.condition) - CONDITIONS.indexOf(b.condition));
+  const conditionDistance = Math.abs(CONDITION_SCALE[a.condition] - CONDITION_SCALE[b.condition]);
   const accessories =
     Math.abs(accessoryGap(a.box, b.box)) + Math.abs(accessoryGap(a.papers, b.papers));
-  return COST.conditionGrade * grades + COST.accessory * accessories;
+  return conditionDistance + COST.accessory * accessories;
 }
 
 const staleness = ({ at }: Comparable, now: number): number =>
@@ -43,24 +52,26 @@ const lot = ({ comparable }: Ranked): number => Math.imul(comparable.price, 0x9e
 
 /** The candidates, most like the subject first. */
 export function rankCandidates<C extends Comparable>(
-  subject: Filed<Watch>,
-  candidates: Filed<C>[],
+  subject: IndexedWatch<Watch>,
+  candidates: IndexedWatch<C>[],
   now: number,
 ): Ranked<C>[] {
   const gapTo = compareReferences(
     subject.code,
     candidates.map(({ code }) => code),
   );
+  const attributeScale = subject.code ? 1 : UNKNOWN_REFERENCE_SCALE;
   return candidates
-    .map(({ watch: comparable, code, name }) => ({
-      comparable,
-      code,
-      distance:
-        COST.reference * gapTo(code) +
+    .map(({ watch: comparable, code, name }) => {
+      const attributeDistance =
         (name === subject.name || (code && code === subject.code) ? 0 : COST.variant) +
         yearDistance(subject.watch, comparable) +
-        stateDistance(subject.watch, comparable) +
-        staleness(comparable, now),
-    }))
+        stateDistance(subject.watch, comparable);
+      const distance =
+        COST.reference * gapTo(code) +
+        attributeScale * attributeDistance +
+        staleness(comparable, now);
+      return { comparable, code, distance };
+    })
     .sort((a, b) => a.distance - b.distance || lot(a) - lot(b));
 }

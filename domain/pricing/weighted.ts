@@ -5,7 +5,7 @@ export interface Weighted {
 
 /** A log price this far from the middle keeps a quarter of its weight. */
 const TOLERANCE = 0.45;
-const ROUNDS = 5;
+const ROUNDS = 10;
 
 export const sumOf = <Item>(items: readonly Item[], amount: (item: Item) => number): number =>
   items.reduce((sum, item) => sum + amount(item), 0);
