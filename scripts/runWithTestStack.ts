@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { getStackEnvironment } from '@/dev/stack/stackConfig';
 import { startStack, TSX } from '@/dev/stack/startStack';
 import { TEST_STACK_CONFIG } from '@/test/support/testStackConfig';
-import { runCommand } from './runCommand';
+import { exportWebApp } from './exportWebApp';
 
 /** Runs `task` against empty emulators. `serveApp` also builds and serves the dev entry. */
 export async function runWithTestStack<T>(
@@ -12,11 +12,7 @@ export async function runWithTestStack<T>(
 ) {
   rmSync(TEST_STACK_CONFIG.dataDir, { recursive: true, force: true });
   mkdirSync(TEST_STACK_CONFIG.dataDir, { recursive: true });
-  if (serveApp)
-    await runCommand('expo', ['export', '--platform', 'web'], {
-      cwd: 'dev',
-      env: getStackEnvironment(TEST_STACK_CONFIG),
-    });
+  if (serveApp) await exportWebApp('dev', { env: getStackEnvironment(TEST_STACK_CONFIG) });
 
   const logPath = join(TEST_STACK_CONFIG.dataDir, 'emulators.log');
   console.log(`Starting the emulators. Their output is in ${logPath}`);

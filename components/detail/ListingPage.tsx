@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '@/constants/metrics';
@@ -32,6 +32,8 @@ export function ListingPage({ summary, fullListing, isOwner }: ListingDetail) {
   const { fontScale } = useWindowDimensions();
   const { top } = useSafeAreaInsets();
   const [isPastGallery, setIsPastGallery] = useState(false);
+  // The first frame shows only the cover, the headline and the actions.
+  const isFirstFrameShown = useDeferredValue(true, false);
   const title = listingTitle(summary);
   usePageTitle(title);
 
@@ -64,8 +66,10 @@ export function ListingPage({ summary, fullListing, isOwner }: ListingDetail) {
     ? listing && <OwnerActions listing={listing} />
     : canBuy && <ContactActions listing={summary} />;
   const insights = listing && <PriceInsights listing={listing} />;
-  const facts = <Facts watch={summary} />;
-  const seller = <SellerSection summary={summary} fullListing={fullListing} isOwner={isOwner} />;
+  const facts = isFirstFrameShown && <Facts watch={summary} />;
+  const seller = isFirstFrameShown && (
+    <SellerSection summary={summary} fullListing={fullListing} isOwner={isOwner} />
+  );
 
   if (wide) {
     return (

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/metrics';
 import type { FeedItem } from '@/domain/home/feed';
 import { useHomeFeed } from '@/hooks/home/useHomeFeed';
+import { usePreloadLazyChunk } from '@/hooks/home/usePreloadLazyChunk';
 import { useT } from '@/hooks/language/useLanguage';
 import { openScreen } from '@/hooks/shell/navigation';
 import { startSelling } from '@/hooks/shell/startSelling';
@@ -64,6 +65,7 @@ export function HomeView() {
   const { wide } = useLayout();
   const columns = wide ? 4 : 2;
   const { feed, loadMore } = useHomeFeed(columns);
+  const handleCardsRendered = usePreloadLazyChunk();
   return (
     <>
       {!wide && <Capsule />}
@@ -89,6 +91,7 @@ export function HomeView() {
             </AsyncContent>
           </Column>
         }
+        onLoad={handleCardsRendered}
         onEndReached={loadMore}
         onEndReachedThreshold={2}
       />

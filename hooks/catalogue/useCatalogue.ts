@@ -25,7 +25,7 @@ export const useCatalogueStore = create<CatalogueState>(() => ({
 const retry = () =>
   useCatalogueStore.setState(({ attempt }) => ({ error: null, attempt: attempt + 1 }));
 
-const hasListings = ({ columns, rows }: Catalogue) =>
+export const hasListings = ({ columns, rows }: Catalogue) =>
   columns.listings.id.length > 0 || [...rows.values()].some(({ summary }) => summary);
 
 /**

@@ -6,6 +6,7 @@ import { useAction } from '../core/useAction';
 import { useFetch } from '../core/useSubscription';
 import { useT } from '../language/useLanguage';
 import { showSuccess } from '../shell/useToast';
+import { refreshLatestSales } from './useLatestSales';
 
 /** Form state of the Mark sold sheet. Calls `onSold` once the server has recorded the sale. */
 export function useMarkSold({ id, sellerId, priceIls, hasDeal }: Listing, onSold: () => void) {
@@ -23,6 +24,7 @@ export function useMarkSold({ id, sellerId, priceIls, hasDeal }: Listing, onSold
 
   const saveSale = useAction(async ({ sales }) => {
     const { status } = await sales.markSold(id, soldPriceIls);
+    void refreshLatestSales();
     showSuccess(t(status === 'held' ? 'sales.markedHeld' : 'sales.marked'));
     onSold();
   });

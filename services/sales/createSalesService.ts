@@ -1,4 +1,4 @@
-import { collection, limit, orderBy, query, where } from 'firebase/firestore';
+import { collection, type Firestore, limit, orderBy, query, where } from 'firebase/firestore';
 import type { Listing } from '@/domain/listings/types';
 import type { Offer } from '@/domain/offers/types';
 import { getRecentlySoldStart } from '@/domain/sales/soldListing';
@@ -6,6 +6,17 @@ import type { Observer } from '@/types/Observer';
 import type { Backend } from '../firebase/connectBackend';
 import { readQuery, watchQuery } from '../firebase/documents';
 import { getListingsCollection } from '../listings/listingDocuments';
+
+/** Selects up to `count` listings sold in the last 90 days, newest first. */
+const queryRecentlySold = (db: Firestore, count: number) =>
+  query(
+    getListingsCollection(db),
+    where('status', '==', 'sold'),
+    where('hidden', '==', false),
+    where('soldAt', '>=', getRecentlySoldStart(new Date())),
+    orderBy('soldAt', 'desc'),
+    limit(count),
+  );
 
 export const createSalesService = ({ db, callFunction }: Backend) => ({
   markSold: (listingId: string, soldPriceIls: number | null) =>
@@ -26,17 +37,8 @@ export const createSalesService = ({ db, callFunction }: Backend) => ({
     return offer?.amountIls ?? null;
   },
 
-  /** Emits up to `count` listings sold in the last 90 days, newest first. */
+  readRecentlySold: (count: number) => readQuery<Listing>(queryRecentlySold(db, count)),
+
   watchRecentlySold: (count: number, observer: Observer<Listing[]>) =>
-    watchQuery(
-      query(
-        getListingsCollection(db),
-        where('status', '==', 'sold'),
-        where('hidden', '==', false),
-        where('soldAt', '>=', getRecentlySoldStart(new Date())),
-        orderBy('soldAt', 'desc'),
-        limit(count),
-      ),
-      observer,
-    ),
+    watchQuery(queryRecentlySold(db, count), observer),
 });

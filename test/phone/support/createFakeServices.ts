@@ -92,7 +92,10 @@ export const createFakeServices = (user) => ({
     getUnfinishedPurchases: async () => [],
     recoverPurchases: async () => ({ grants: [], inapplicablePurchases: [] }),
   },
-  sales: { watchRecentlySold: mockSubscription(() => [SOLD_LISTING]) },
+  sales: {
+    readRecentlySold: async () => [SOLD_LISTING],
+    watchRecentlySold: mockSubscription(() => [SOLD_LISTING]),
+  },
   saved: {
     watchSavedWatches: mockSubscription(() => [SAVED_WATCH]),
     watchSavedSearches: mockSubscription(() => [SAVED_SEARCH]),

@@ -38,6 +38,8 @@ export function setUpApp() {
     jest.clearAllMocks();
     jest.setSystemTime(NOW);
     consoleError = jest.spyOn(console, 'error').mockImplementation();
+    // Libraries trigger a Reanimated warning about dependency arrays on every render.
+    jest.spyOn(console, 'warn').mockImplementation();
     jest.spyOn(Alert, 'alert').mockImplementation();
     globalThis.fetch = async () => ({ ok: true, text: async () => SNAPSHOT_JSON });
     await AsyncStorage.clear();
