@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const sharedConfig = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/(dist|\\.data)/'],
@@ -14,6 +16,11 @@ const createNodeProject = (displayName, testMatch) => ({
   testMatch: testMatch.map((pattern) => `<rootDir>/${pattern}`),
   transform: { '\\.m?[jt]s$': '@swc/jest' },
   transformIgnorePatterns: buildTransformIgnorePatterns(['jose/', 'p-map/']),
+});
+
+const createEmulatorProject = (name) => ({
+  ...createNodeProject(name, [`test/${name}/**/*.test.ts`]),
+  setupFilesAfterEnv: ['<rootDir>/test/support/emulatorSetup.ts'],
 });
 
 function buildPhoneTransform(platform) {
@@ -56,10 +63,12 @@ const createPhoneProject = (platform) => ({
 
 module.exports = {
   testTimeout: 120_000,
+  // Most tests wait for the emulators, so even two cores are used best by two workers.
+  maxWorkers: Math.min(availableParallelism(), 4),
   projects: [
     createNodeProject('unit', ['!(test|node_modules)/**/*.test.ts', 'test/formats/**/*.test.ts']),
-    createNodeProject('rules', ['test/rules/**/*.test.ts']),
-    createNodeProject('functions', ['test/functions/**/*.test.ts']),
+    createEmulatorProject('rules'),
+    createEmulatorProject('functions'),
     createPhoneProject('ios'),
     createPhoneProject('android'),
   ],

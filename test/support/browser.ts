@@ -1,10 +1,16 @@
-import { test as base, type BrowserContextOptions, expect, type Page } from '@playwright/test';
+import {
+  test as base,
+  type BrowserContext,
+  type BrowserContextOptions,
+  expect,
+  type Page,
+} from '@playwright/test';
 import { randomInt } from 'node:crypto';
 import { PROJECT_ID } from '@/dev/stack/ports';
 import { TestBackend } from './TestBackend';
+import { releaseListeners } from './releaseListeners';
 import { signIn } from './signIn';
 import { TEST_STACK_CONFIG } from './testStackConfig';
-import { trackFirestoreChannels } from './trackFirestoreChannels';
 
 export { expect };
 
@@ -15,26 +21,33 @@ type OpenPage = (
   options?: BrowserContextOptions,
 ) => Promise<Page>;
 
+async function closeContext(context: BrowserContext) {
+  // A page that is still navigating rejects the evaluation, and has no listeners to release.
+  await Promise.allSettled(context.pages().map(releaseListeners));
+  await context.close();
+}
+
 export const test = base.extend<{ openPage: OpenPage }, { backend: TestBackend }>({
   backend: [({}, use) => use(new TestBackend(TEST_STACK_CONFIG, PROJECT_ID)), { scope: 'worker' }],
 
   async openPage({ backend, browser }, use) {
-    const cleanups: (() => Promise<void>)[] = [];
+    const contexts: BrowserContext[] = [];
     const pageErrors: Error[] = [];
     await use(async (user, path = '/', options) => {
       const context = await browser.newContext(options);
-      const terminateChannels = trackFirestoreChannels(context);
-      cleanups.push(() => context.close().then(terminateChannels));
+      contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', (error) => pageErrors.push(error));
       if (user) {
         await page.goto('/welcome');
         await signIn(page, user);
+        if (path === '/') return page;
+        await releaseListeners(page);
       }
-      if (!user || path !== '/') await page.goto(path);
+      await page.goto(path);
       return page;
     });
-    await Promise.all(cleanups.map((runCleanup) => runCleanup()));
+    await Promise.all(contexts.map(closeContext));
     // The emulators run no schedules, and unfolded rows would slow down every later test.
     await backend.runJobs('foldCatalogue');
     expect(pageErrors).toEqual([]);
