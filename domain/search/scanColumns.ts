@@ -5,35 +5,93 @@ import { CONDITIONS } from '../listings/types';
 import type { SearchFilters } from './criteria';
 import type { FilterGroup } from './filterGroups';
 
-const HIGHEST = 2 ** 30 - 1;
+const MAX_BOUND = 2 ** 30 - 1;
 const EXTRAS = [0, HAS_BOX, HAS_PAPERS, HAS_BOX | HAS_PAPERS];
 
-/** Every mix of condition, box and papers. They are few, so each is judged and counted as one. */
+/** A listing's failure mask has the bit of each filter that excludes it. */
+export const FILTER_BITS: Record<FilterGroup, number> = {
+  brands: 1,
+  conditions: 2,
+  box: 4,
+  papers: 8,
+  price: 16,
+  year: 32,
+  cities: 64,
+};
+const MASK_COUNT = 128;
+
+/** Every combination of condition, box and papers. */
 export const STATES = CONDITIONS.flatMap((condition) =>
-  EXTRAS.map((has) => ({ condition, box: (has & HAS_BOX) > 0, papers: (has & HAS_PAPERS) > 0 })),
+  EXTRAS.map((extras) => ({
+    condition,
+    box: (extras & HAS_BOX) > 0,
+    papers: (extras & HAS_PAPERS) > 0,
+  })),
 );
 
-/** Each listing's brand and state, which the snapshot holds only indirectly. */
-export const filterColumns = oncePer(({ listings, watches, names }: Columns) => ({
-  brand: listings.watch.map((watch) => names.brand[watches.name[watch] ?? 0] ?? 0),
-  state: listings.extras.map((has, at) => (listings.condition[at] ?? 0) * EXTRAS.length + has),
-}));
+/**
+ * Returns typed copies of the filtered columns. `group` identifies a listing's brand and state
+ * together, so that one lookup filters and counts both.
+ */
+export const getFilterColumns = oncePer(({ listings, watches, names }: Columns) => {
+  const group = listings.watch.map((watch, index) => {
+    const brand = names.brand[watches.name[watch] ?? 0] ?? 0;
+    const state = (listings.condition[index] ?? 0) * EXTRAS.length + (listings.extras[index] ?? 0);
+    return brand * STATES.length + state;
+  });
+  return {
+    group: new Int32Array(group),
+    watch: new Int32Array(listings.watch),
+    seller: new Int32Array(listings.seller),
+    city: new Int32Array(listings.city),
+    price: new Int32Array(listings.price),
+    year: new Int32Array(listings.year),
+  };
+});
 
-export const excludes = (chosen: readonly string[], option: string) =>
-  chosen.length > 0 && !chosen.includes(option);
+export const isExcluded = (selectedOptions: readonly string[], option: string) =>
+  selectedOptions.length > 0 && !selectedOptions.includes(option);
 
-function failedBy(filters: SearchFilters, state: (typeof STATES)[number]) {
-  const failed: FilterGroup[] = (['box', 'papers'] as const).filter((f) => filters[f] && !state[f]);
-  if (excludes(filters.conditions, state.condition)) failed.push('conditions');
-  return failed.length > 1 ? ('several' as const) : failed[0];
+function buildGroupMasks(brands: string[], filters: SearchFilters): Uint8Array {
+  const stateMasks = STATES.map(
+    ({ condition, box, papers }) =>
+      (isExcluded(filters.conditions, condition) ? FILTER_BITS.conditions : 0) |
+      (filters.box && !box ? FILTER_BITS.box : 0) |
+      (filters.papers && !papers ? FILTER_BITS.papers : 0),
+  );
+  const excludedBrandMasks = stateMasks.map((mask) => mask | FILTER_BITS.brands);
+  const groupMasks = new Uint8Array(brands.length * STATES.length);
+  brands.forEach((brand, index) =>
+    groupMasks.set(
+      isExcluded(filters.brands, brand) ? excludedBrandMasks : stateMasks,
+      index * STATES.length,
+    ),
+  );
+  return groupMasks;
+}
+
+/** Sums `groupCounts` by brand and by state, each ignoring the filter that it is shown in. */
+function splitGroupCounts(groupCounts: Int32Array, groupMasks: Uint8Array) {
+  const brands = new Array<number>(groupCounts.length / STATES.length).fill(0);
+  const states = STATES.map(() => 0);
+  for (let group = 0; group < groupCounts.length; group++) {
+    const count = groupCounts[group];
+    if (!count) continue;
+    const mask = groupMasks[group];
+    const brand = Math.floor(group / STATES.length);
+    const state = group % STATES.length;
+    if (mask === 0 || mask === FILTER_BITS.brands) brands[brand] = (brands[brand] ?? 0) + count;
+    if (mask === 0 || mask === FILTER_BITS.conditions) states[state] = (states[state] ?? 0) + count;
+  }
+  return { brands, states };
 }
 
 export type Scan = ReturnType<typeof scanColumns>;
 
 /**
- * The positions of the listings that pass every filter, among those whose watch has a quality.
- * The same pass counts each filter's options as if that filter were unset. It runs on every
- * keystroke in an interpreter, so the loop makes no calls.
+ * Returns the positions of the listings that pass `filters` and whose watch has a non-zero entry in
+ * `qualities`. Also counts each filter's options as if that filter were unset, and the excluded
+ * listings by failure mask. It runs on every keystroke without a JIT, so the loop makes no calls.
  */
 export function scanColumns(
   { columns, replaced }: Pick<Segment, 'columns' | 'replaced'>,
@@ -41,66 +99,52 @@ export function scanColumns(
   filters: SearchFilters,
   hiddenSellers: Iterable<string> = [],
 ) {
-  const { watch, seller, city, price, year } = columns.listings;
-  const { brand, state } = filterColumns(columns);
-  const hidden = flagsFor(columns.sellers, hiddenSellers);
-  const brandFails = columns.brands.map((option) => excludes(filters.brands, option));
-  const cityFails = columns.cities.map((option) => excludes(filters.cities, option));
-  const stateFails = STATES.map((option) => failedBy(filters, option));
-  const [minPrice, maxPrice] = [filters.minPrice ?? 0, filters.maxPrice ?? HIGHEST];
-  // A missing year is stored as 0, which any year filter leaves out.
-  const [minYear, maxYear] = [Math.max(1, filters.minYear ?? 1), filters.maxYear ?? HIGHEST];
+  const { group, watch, seller, city, price, year } = getFilterColumns(columns);
+  const hiddenFlags = flagsFor(columns.sellers, hiddenSellers);
+  const cityFlags = flagsFor(columns.cities, filters.cities);
+  const groupMasks = buildGroupMasks(columns.brands, filters);
+  const [minPrice, maxPrice] = [filters.minPrice ?? 0, filters.maxPrice ?? MAX_BOUND];
+  // A missing year is stored as 0, which any year filter excludes.
+  const [minYear, maxYear] = [Math.max(1, filters.minYear ?? 1), filters.maxYear ?? MAX_BOUND];
 
-  const anyHidden = hidden.includes(1);
-  const [byBrand, byCity] = [filters.brands.length > 0, filters.cities.length > 0];
-  const byPrice = filters.minPrice !== null || filters.maxPrice !== null;
-  const byYear = filters.minYear !== null || filters.maxYear !== null;
+  const hasHiddenSellers = hiddenFlags.includes(1);
+  const hasCityFilter = filters.cities.length > 0;
+  const hasPriceFilter = filters.minPrice !== null || filters.maxPrice !== null;
+  const hasYearFilter = filters.minYear !== null || filters.maxYear !== null;
+  const { price: priceBit, year: yearBit, cities: cityBit } = FILTER_BITS;
 
-  const brands = columns.brands.map(() => 0);
-  const cities = columns.cities.map(() => 0);
-  const states = STATES.map(() => 0);
-  /** How many listings each filter alone keeps out. */
-  const keptOut = { brands: 0, cities: 0, conditions: 0, price: 0, year: 0, box: 0, papers: 0 };
+  const groupCounts = new Int32Array(groupMasks.length);
+  const cityCounts = new Int32Array(columns.cities.length);
+  const countsByMask = new Int32Array(MASK_COUNT);
   const positions = new Int32Array(watch.length);
-  let total = 0;
+  let matchCount = 0;
 
-  for (let at = 0, count = watch.length; at < count; at++) {
-    if (qualities[watch[at] ?? 0] === 0 || replaced[at]) continue;
-    if (anyHidden && hidden[seller[at] ?? 0]) continue;
+  for (let index = 0, listingCount = watch.length; index < listingCount; index++) {
+    if (qualities[watch[index] ?? 0] === 0 || replaced[index]) continue;
+    if (hasHiddenSellers && hiddenFlags[seller[index] ?? 0]) continue;
 
-    const itsState = state[at] ?? 0;
-    let failed = stateFails[itsState];
-    if (failed === 'several') continue;
-    if (byPrice) {
-      const itsPrice = price[at] ?? 0;
-      if (itsPrice < minPrice || itsPrice > maxPrice) {
-        if (failed) continue;
-        failed = 'price';
-      }
+    const cityIndex = city[index] ?? 0;
+    let mask = hasCityFilter && !cityFlags[cityIndex] ? cityBit : 0;
+    if (hasPriceFilter) {
+      const listingPrice = price[index] ?? 0;
+      if (listingPrice < minPrice || listingPrice > maxPrice) mask |= priceBit;
     }
-    if (byYear) {
-      const itsYear = year[at] ?? 0;
-      if (itsYear < minYear || itsYear > maxYear) {
-        if (failed) continue;
-        failed = 'year';
-      }
-    }
-    const itsCity = city[at] ?? 0;
-    if (byCity && cityFails[itsCity]) {
-      if (failed) continue;
-      failed = 'cities';
-    }
-    const itsBrand = brand[at] ?? 0;
-    if (byBrand && brandFails[itsBrand]) {
-      if (failed) continue;
-      failed = 'brands';
+    if (hasYearFilter) {
+      const listingYear = year[index] ?? 0;
+      if (listingYear < minYear || listingYear > maxYear) mask |= yearBit;
     }
 
-    if (failed) keptOut[failed]++;
-    else positions[total++] = at;
-    if (!failed || failed === 'brands') brands[itsBrand] = (brands[itsBrand] ?? 0) + 1;
-    if (!failed || failed === 'cities') cities[itsCity] = (cities[itsCity] ?? 0) + 1;
-    if (!failed || failed === 'conditions') states[itsState] = (states[itsState] ?? 0) + 1;
+    const groupIndex = group[index] ?? 0;
+    if (mask === 0) groupCounts[groupIndex] = (groupCounts[groupIndex] ?? 0) + 1;
+    mask |= groupMasks[groupIndex] ?? 0;
+    if (mask === 0 || mask === cityBit) cityCounts[cityIndex] = (cityCounts[cityIndex] ?? 0) + 1;
+    if (mask === 0) positions[matchCount++] = index;
+    else countsByMask[mask] = (countsByMask[mask] ?? 0) + 1;
   }
-  return { positions: positions.subarray(0, total), brands, cities, states, keptOut };
+  return {
+    ...splitGroupCounts(groupCounts, groupMasks),
+    cities: [...cityCounts],
+    positions: positions.subarray(0, matchCount),
+    countsByMask,
+  };
 }

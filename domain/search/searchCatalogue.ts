@@ -8,7 +8,15 @@ import { FILTER_GROUPS, type CriteriaPart } from './filterGroups';
 import { matchWatches } from './matcher/matchWatches';
 import { parseQuery } from './matcher/parseQuery';
 import { watchIndex } from './matcher/watchIndex';
-import { excludes, filterColumns, scanColumns, STATES, type Scan } from './scanColumns';
+import {
+  FILTER_BITS,
+  isExcluded,
+  getFilterColumns,
+  scanColumns,
+  STATES,
+  type Scan,
+} from './scanColumns';
+import { scanWithoutQuery } from './scanWithoutQuery';
 
 export interface SearchRequest extends HomeRequest {
   criteria: SearchCriteria;
@@ -48,7 +56,7 @@ function countOptions(scans: Scanned[], { conditions }: SearchFilters): FilterCo
     return totals;
   }
   const having = (extra: 'box' | 'papers') => {
-    const counted = STATES.map((state) => state[extra] && !excludes(conditions, state.condition));
+    const counted = STATES.map((state) => state[extra] && !isExcluded(conditions, state.condition));
     return sum(scans.flatMap(({ states }) => states.filter((_, at) => counted[at])));
   };
   return {
@@ -64,7 +72,7 @@ function countOptions(scans: Scanned[], { conditions }: SearchFilters): FilterCo
 function relax(scans: Scanned[], totalWithoutQuery: () => number): SearchResult['relaxation'] {
   const [best] = FILTER_GROUPS.map((drop) => ({
     drop,
-    total: sum(scans.map(({ keptOut }) => keptOut[drop])),
+    total: sum(scans.map(({ countsByMask }) => countsByMask[FILTER_BITS[drop]] ?? 0)),
   })).sort((a, b) => b.total - a.total);
   if (best?.total) return best;
   const total = totalWithoutQuery();
@@ -75,27 +83,30 @@ function relax(scans: Scanned[], totalWithoutQuery: () => number): SearchResult[
 export function prepareSearch(catalogue: Catalogue): void {
   for (const { columns } of segmentsOf(catalogue)) {
     watchIndex(columns);
-    filterColumns(columns);
+    getFilterColumns(columns);
   }
 }
 
 export function searchCatalogue(catalogue: Catalogue, request: SearchRequest): SearchResult {
   const { criteria, hiddenSellers } = request;
-  function scan(query: string): Scanned[] {
+  function scanSegments(query: string): Scanned[] {
     const readings = parseQuery(query);
+    const matchesEverything = readings.some(({ wordCount }) => wordCount === 0);
     return segmentsOf(catalogue).map((segment) => {
       const qualities = matchWatches(readings, segment.columns);
-      const found = scanColumns(segment, qualities, criteria.filters, hiddenSellers);
-      return { ...found, segment, qualities };
+      const scan = matchesEverything
+        ? scanWithoutQuery(segment, criteria.filters, hiddenSellers)
+        : scanColumns(segment, qualities, criteria.filters, hiddenSellers);
+      return { ...scan, segment, qualities };
     });
   }
 
-  const scans = scan(criteria.query);
+  const scans = scanSegments(criteria.query);
   const total = totalOf(scans);
   return {
     listings: topListings(scans, request),
     total,
     counts: countOptions(scans, criteria.filters),
-    relaxation: total > 0 ? null : relax(scans, () => totalOf(scan(''))),
+    relaxation: total > 0 ? null : relax(scans, () => totalOf(scanSegments(''))),
   };
 }

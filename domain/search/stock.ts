@@ -5,7 +5,7 @@ import type { SearchFilters } from './criteria';
 import { matchWatches } from './matcher/matchWatches';
 import type { Reading } from './matcher/parseQuery';
 import { CLOSE, EXACT, PREFIX } from './matcher/quality';
-import { scanColumns } from './scanColumns';
+import { scanWithoutQuery } from './scanWithoutQuery';
 
 /** For each of a segment's watches: how many listings pass the filters, and where one of them is. */
 interface Stock {
@@ -25,7 +25,7 @@ export function stockOf(segment: Segment, filters: SearchFilters, hidden: Iterab
   const { watches, listings } = segment.columns;
   const size = watches.name.length;
   const [counts, samples] = [new Int32Array(size), new Int32Array(size)];
-  scanColumns(segment, new Uint8Array(size).fill(1), filters, hidden).positions.forEach((at) => {
+  scanWithoutQuery(segment, filters, hidden).positions.forEach((at) => {
     const watch = listings.watch[at] ?? 0;
     counts[watch] = (counts[watch] ?? 0) + 1;
     samples[watch] = at;
