@@ -13,7 +13,8 @@ import { Text } from '../ui/Text';
 import { CAPSULE_BOTTOM } from './Capsule';
 import { Shortcuts } from './Shortcuts';
 
-export function Hero() {
+/** The dial is decorative, so Home sets `hasDial` only after its first cards. */
+export function Hero({ hasDial }: { hasDial: boolean }) {
   const t = useT();
   const styles = useStyles();
   const colors = useColors();
@@ -25,13 +26,15 @@ export function Hero() {
   return (
     <View style={{ paddingTop: wide ? space.xxl : top + CAPSULE_BOTTOM + space.xl }}>
       <View style={styles.picture}>
-        <LiveDial
-          size={dial.size}
-          style={[
-            { position: 'absolute', top: dial.top, end: dial.end },
-            !wide && styles.dimmedDial,
-          ]}
-        />
+        {hasDial && (
+          <LiveDial
+            size={dial.size}
+            style={[
+              { position: 'absolute', top: dial.top, end: dial.end },
+              !wide && styles.dimmedDial,
+            ]}
+          />
+        )}
         <LinearGradient
           colors={[colors.clearInk, wide ? colors.clearInk : colors.scrim, colors.ink]}
           locations={[0.1, 0.5, wide ? 1 : 0.82]}

@@ -2,6 +2,7 @@ import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/metrics';
 import type { FeedItem } from '@/domain/home/feed';
+import { useFirstCards } from '@/hooks/home/useFirstCards';
 import { useHomeFeed } from '@/hooks/home/useHomeFeed';
 import { usePreloadLazyChunk } from '@/hooks/home/usePreloadLazyChunk';
 import { useT } from '@/hooks/language/useLanguage';
@@ -65,7 +66,8 @@ export function HomeView() {
   const { wide } = useLayout();
   const columns = wide ? 4 : 2;
   const { feed, loadMore } = useHomeFeed(columns);
-  const handleCardsRendered = usePreloadLazyChunk();
+  const firstCards = useFirstCards();
+  usePreloadLazyChunk(firstCards.isPending);
   return (
     <>
       {!wide && <Capsule />}
@@ -78,7 +80,7 @@ export function HomeView() {
             <FeedEntry item={item} columns={columns} />
           </Column>
         )}
-        ListHeaderComponent={Hero}
+        ListHeaderComponent={<Hero hasDial={!firstCards.isPending} />}
         ListHeaderComponentStyle={styles.hero}
         ListEmptyComponent={
           <Column style={styles.heading}>
@@ -91,7 +93,7 @@ export function HomeView() {
             </AsyncContent>
           </Column>
         }
-        onLoad={handleCardsRendered}
+        onLoad={firstCards.markRendered}
         onEndReached={loadMore}
         onEndReachedThreshold={2}
       />

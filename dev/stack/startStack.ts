@@ -63,6 +63,8 @@ export async function startStack(
     for (const command of processes.commands) command.kill();
     return exited;
   };
+  // The processes are detached, so they would outlive an uncaught exception.
+  process.once('exit', stop);
 
   const { web, local, functions } = PORTS[stackConfig.name];
   const catalogue = `127.0.0.1:${functions}/${PROJECT_ID}/${FUNCTIONS_REGION}/page-catalogue`;

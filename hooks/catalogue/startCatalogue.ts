@@ -17,9 +17,15 @@ export function reportCatalogueError(error: unknown): null {
   return null;
 }
 
+/** Shows `firstPage` without waiting for a slower cache read. */
+function showIfStoreIsEmpty(firstPage: Catalogue): Catalogue {
+  if (!useCatalogueStore.getState().catalogue) useCatalogueStore.setState({ catalogue: firstPage });
+  return firstPage;
+}
+
 async function loadInitialSnapshots(): Promise<InitialSnapshots> {
   const { snapshots, storage } = getServices();
-  const download = snapshots.downloadFirstPage().catch(reportCatalogueError);
+  const download = snapshots.downloadFirstPage().then(showIfStoreIsEmpty, reportCatalogueError);
   const [cached, rows] = await Promise.all([snapshots.readCached(), storage.read(recentRowsEntry)]);
   if (cached)
     useCatalogueStore.setState({ catalogue: mergeRows(cached, rows ?? []), isComplete: true });

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import type { Catalogue } from '@/domain/catalogue/catalogue';
 import { AppError } from '@/domain/errors/AppError';
 import type { Loadable } from '../core/useSubscription';
@@ -33,7 +34,9 @@ export const hasListings = ({ columns, rows }: Catalogue) =>
  * `scope: 'firstPage'`, a partial catalogue counts as ready.
  */
 export function useCatalogue(scope: 'full' | 'firstPage' = 'full'): Loadable<Catalogue> {
-  const { catalogue, isComplete, isConfirmed, error } = useCatalogueStore();
+  const { catalogue, isComplete, isConfirmed, error } = useCatalogueStore(
+    useShallow((state) => state),
+  );
   const isOnline = useOnline();
   if (
     catalogue &&
