@@ -74,8 +74,8 @@ export async function launchApp({
   const App = createApp({ config: CONFIG, adapters: () => adapters });
   await advanceTime(0);
   await render(<App />);
-  // Home requests the lazy chunk after 100 ms.
-  await advanceTime(100);
+  // Home requests the lazy chunk after 200 ms.
+  await advanceTime(200);
   await emitLayout();
   return services;
 }
