@@ -41,9 +41,14 @@ export function createFileMedia(
       if (!existsSync(resolveFilePath(directory))) return [];
       const names = await readdir(resolveFilePath(directory), { recursive: true });
       const paths = names.map((name) => directory + name).filter(isMediaPath);
-      return Promise.all(
-        paths.map(async (path) => ({ path, storedAt: (await stat(resolveFilePath(path))).mtime })),
+      const entries = await Promise.all(
+        paths.map(async (path) => {
+          // A file can be removed between `readdir` and `stat`.
+          const stats = await stat(resolveFilePath(path)).catch(ignoreErrorCode('ENOENT'));
+          return stats ? [{ path, storedAt: stats.mtime }] : [];
+        }),
       );
+      return entries.flat();
     },
   };
 }
