@@ -1,4 +1,4 @@
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import { type Quota, type RateLimit, spend } from '@/domain/limits/quota';
 import { type DeferredWrite, getCollection, readDocument } from './documents';
 import type { Server } from './server';
@@ -28,3 +28,18 @@ export const spendQuota = (server: Server, userId: string, limit: RateLimit, use
     const writeQuota = await reserveQuota(server, tx, userId, limit, useCount);
     writeQuota();
   });
+
+/**
+ * Counts one use without a transaction, so concurrent calls do not contend for the quota document.
+ * A concurrent burst can exceed `limit.max`.
+ */
+export async function spendApproximateQuota(
+  server: Server,
+  userId: string,
+  limit: RateLimit,
+): Promise<void> {
+  const ref = getQuotaRef(server.db, userId, limit.name);
+  const next = spend(await readDocument(ref), limit, server.now());
+  const isNewWindow = next.count === 1;
+  await (isNewWindow ? ref.set(next) : ref.update({ count: FieldValue.increment(1) }));
+}

@@ -6,7 +6,7 @@ import { type Grant, PAID_TIERS, type Promotion } from '@/domain/promotion/types
 import type { Callable } from '../core/area';
 import { computeSha256 } from '../core/computeSha256';
 import { readDocument } from '../core/documents';
-import { spendQuota } from '../core/quota';
+import { spendApproximateQuota } from '../core/quota';
 import { documentIdSchema } from '../core/schemas';
 import { readListing } from '../listings/readListing';
 import { writeListing } from '../listings/writeListing';
@@ -32,7 +32,7 @@ export const redeemReceipt: Callable<'redeemReceipt'> = {
   async run(server, caller, { receiptId, listingId, tier }) {
     const { db, receipts } = server;
     if (!receipts) throw new AppError('promotion.errors.unavailable');
-    await spendQuota(server, caller.id, RECEIPT_CHECK_RATE_LIMIT);
+    await spendApproximateQuota(server, caller.id, RECEIPT_CHECK_RATE_LIMIT);
     const payment = await receipts.verify(receiptId);
     if (payment?.buyerId !== caller.id || payment.tier !== tier) {
       throw new AppError('promotion.errors.invalidReceipt');
